@@ -1,0 +1,32 @@
+"""Signed, revocable session tokens."""
+
+import jwt
+from django.conf import settings
+from rest_framework.exceptions import AuthenticationFailed
+
+from accounts.models import Session, User
+
+ALGORITHM = "HS256"
+AUDIENCE = "pacemark-session"
+
+
+def create_session_token(user: User) -> str:
+    session = Session.objects.create(user=user)
+    claims = {"sub": str(user.id), "sid": str(session.id), "aud": AUDIENCE}
+    return jwt.encode(claims, settings.SECRET_KEY, algorithm=ALGORITHM)
+
+
+def authenticate_token(token: str) -> Session:
+    """Return the session of `token`, or raise with `session_expired` or `account_deleted`."""
+    try:
+        claims = jwt.decode(token, settings.SECRET_KEY, algorithms=[ALGORITHM], audience=AUDIENCE)
+    except jwt.InvalidTokenError as error:
+        raise AuthenticationFailed("The session token is invalid.", "session_expired") from error
+
+    sessions = Session.objects.select_related("user").filter(user__is_active=True)
+    session = sessions.filter(id=claims["sid"]).first()
+    if session is not None:
+        return session
+    if User.objects.filter(id=claims["sub"]).exists():
+        raise AuthenticationFailed("The session was revoked.", "session_expired")
+    raise AuthenticationFailed("The account was deleted.", "account_deleted")

@@ -1,0 +1,40 @@
+from django.contrib import admin
+from django.urls import include, path
+
+from accounts import urls as accounts
+from catalog import urls as catalog
+from clubs import urls as clubs
+from core.views import HealthView
+from moderation import urls as moderation
+from polls import urls as polls
+from realtime import urls as realtime
+from reviews import urls as reviews
+from sharing import urls as sharing
+from social import urls as social
+from sync import urls as sync
+from uploads import urls as uploads
+
+api_urlpatterns = [
+    path("health", HealthView.as_view()),
+    *accounts.api_urlpatterns,
+    *catalog.api_urlpatterns,
+    *clubs.api_urlpatterns,
+    *moderation.api_urlpatterns,
+    *polls.api_urlpatterns,
+    *realtime.api_urlpatterns,
+    *reviews.api_urlpatterns,
+    *sharing.api_urlpatterns,
+    *social.api_urlpatterns,
+    *sync.api_urlpatterns,
+    *uploads.api_urlpatterns,
+]
+
+urlpatterns = [
+    path("api/v1/", include(api_urlpatterns)),
+    path("admin/", admin.site.urls),
+    *accounts.page_urlpatterns,
+    *clubs.page_urlpatterns,
+    *polls.page_urlpatterns,
+    *sharing.page_urlpatterns,
+    *social.page_urlpatterns,
+]

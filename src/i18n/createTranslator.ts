@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './en';
+
+export type Translator = i18n;
+
+/** Each file of en/ is one namespace. */
+export function createTranslator(): Translator {
+  const translator = createInstance();
+  void translator.init({
+    lng: 'en',
+    resources: { en },
+    defaultNS: 'common',
+    initAsync: false,
+    // Strings are rendered as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}

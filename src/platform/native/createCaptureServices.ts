@@ -1,0 +1,5 @@
+import type { CaptureServices } from '../capture';
+
+export function createCaptureServices(): CaptureServices {
+  return {};
+}

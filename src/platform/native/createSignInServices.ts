@@ -1,0 +1,5 @@
+import type { SignInServices } from '../signIn';
+
+export function createSignInServices(): SignInServices {
+  return {};
+}
