@@ -1,4 +1,12 @@
-import type { CalendarDate, Instant, LibraryData, RecordsByType, RecordType } from './records';
+import type {
+  Book,
+  CalendarDate,
+  Instant,
+  LibraryData,
+  Profile,
+  RecordsByType,
+  RecordType,
+} from './records';
 
 export type TypedRecord = { [T in RecordType]: { type: T; record: RecordsByType[T] } }[RecordType];
 
@@ -47,4 +55,15 @@ export function getParentBookId(typed: TypedRecord): string | null {
     default:
       return null;
   }
+}
+
+export function updateBook(bookId: string, fields: Partial<Book>): BuildChanges {
+  return ({ books }) => {
+    const book = books.get(bookId);
+    return book ? [putRecord('book', { ...book, ...fields })] : [];
+  };
+}
+
+export function updateProfile(fields: Partial<Profile>): BuildChanges {
+  return ({ profile }) => [putRecord('profile', { ...profile, ...fields })];
 }

@@ -1,7 +1,7 @@
 /** Calendar date arithmetic. It runs in UTC, so time zones and daylight saving cannot affect it. */
 import moment from 'moment';
 
-import type { CalendarDate } from './records';
+import type { CalendarDate, TimeOfDay } from './records';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -9,6 +9,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** Returns the device's calendar date at `instant`. */
 export function getLocalDate(instant: Date): CalendarDate {
   return moment(instant).format(DATE_FORMAT);
+}
+
+export function getLocalTime(instant: Date): TimeOfDay {
+  return moment(instant).format('HH:mm');
 }
 
 /** Returns the instant at which the device's clock shows `time` on `date`. */

@@ -1,7 +1,9 @@
 import { type ApiClient, createApiClient } from '@/api/createApiClient';
 import { createTranslator, type Translator } from '@/i18n/createTranslator';
+import { createFormat, type Format } from '@/i18n/format';
 import type { Services } from '@/platform/services';
 
+import { createIncomingLinks, type IncomingLinks } from './createIncomingLinks';
 import { createSession, type Session } from './createSession';
 
 export interface Runtime {
@@ -9,7 +11,9 @@ export interface Runtime {
   session: Session;
   /** For the routes that need no session. */
   publicApi: ApiClient;
+  incomingLinks: IncomingLinks;
   i18n: Translator;
+  format: Format;
 }
 
 const runtimes = new WeakMap<Services, Runtime>();
@@ -19,11 +23,14 @@ export function getRuntime(services: Services): Runtime {
   let runtime = runtimes.get(services);
   if (!runtime) {
     const { configuration, httpAdapter } = services;
+    const i18n = createTranslator();
     runtime = {
       services,
       session: createSession(services),
       publicApi: createApiClient({ ...configuration, httpAdapter }),
-      i18n: createTranslator(),
+      incomingLinks: createIncomingLinks(services),
+      i18n,
+      format: createFormat(configuration.locale, i18n),
     };
     runtimes.set(services, runtime);
   }

@@ -13,3 +13,6 @@ os.environ["MEDIA_ROOT"] = os.path.join(tempfile.gettempdir(), f"pacemark-media-
 from config.settings.base import *  # noqa: F403
 
 STATIC_ROOT = None  # type: ignore[assignment]
+
+# A name per process lets several test runs share one PostgreSQL server.
+DATABASES["default"]["TEST"] = {"NAME": f"test_pacemark_{os.getpid()}"}  # noqa: F405

@@ -1,0 +1,28 @@
+@font-face {
+  font-family: 'Geist-Medium';
+  src: url('../../assets/fonts/Geist-Medium.ttf');
+}
+@font-face {
+  font-family: 'Geist-Regular';
+  src: url('../../assets/fonts/Geist-Regular.ttf');
+}
+@font-face {
+  font-family: 'Geist-SemiBold';
+  src: url('../../assets/fonts/Geist-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'GeistMono-Medium';
+  src: url('../../assets/fonts/GeistMono-Medium.ttf');
+}
+@font-face {
+  font-family: 'Newsreader-Regular';
+  src: url('../../assets/fonts/Newsreader-Regular.ttf');
+}
+@font-face {
+  font-family: 'Newsreader-SemiBold';
+  src: url('../../assets/fonts/Newsreader-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'SpaceGrotesk-SemiBold';
+  src: url('../../assets/fonts/SpaceGrotesk-SemiBold.ttf');
+}

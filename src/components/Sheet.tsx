@@ -1,0 +1,155 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
+import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createStyles, radii, sizes, spacing, type Tone, useTheme } from '@/theme';
+
+import { type Option, OptionCard } from './Choices';
+import { ListGroup, ListRow } from './List';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { ToastHost } from './Toast';
+
+export interface SheetControl {
+  isOpen: boolean;
+  /** Called once the sheet has closed, whether the user dismissed it or `isOpen` turned false. */
+  onClose(): void;
+}
+
+interface SheetProps extends SheetControl {
+  title?: string;
+  /** Mounted only while the sheet is visible, so a form inside starts fresh each time. */
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const sheet = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheet.current?.show();
+    } else if (sheet.current?.isOpen()) {
+      sheet.current.hide();
+    }
+  }, [isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      animated={!isMotionReduced}
+      onClose={() => onClose()}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.65}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      ExtraOverlayComponent={<ToastHost edge="top" />}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: height * 0.84 }}>
+        <Column gap="lg" style={styles.content}>
+          {title ? (
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+          ) : null}
+          {children}
+        </Column>
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+export interface MenuItem {
+  label: string;
+  description?: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  onPress(): unknown;
+}
+
+/** Runs the chosen item after closing, because iOS presents one modal window at a time. */
+export function MenuSheet(props: SheetControl & { title?: string; items: MenuItem[] }): ReactNode {
+  const { items, onClose, ...sheet } = props;
+  const chosenItem = useRef<MenuItem>(null);
+
+  function choose(item: MenuItem): void {
+    chosenItem.current = item;
+    onClose();
+  }
+
+  function handleClose(): void {
+    const item = chosenItem.current;
+    chosenItem.current = null;
+    if (item) {
+      item.onPress();
+    } else {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet {...sheet} onClose={handleClose}>
+      <ListGroup>
+        {items.map((item) => (
+          <ListRow
+            key={item.label}
+            title={item.label}
+            subtitle={item.description}
+            icon={item.icon}
+            tone={item.tone}
+            trailing={null}
+            onPress={() => choose(item)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+interface OptionSheetProps<Value> extends SheetControl {
+  title: string;
+  options: readonly (Option<Value> & { description?: string; icon?: LucideIcon })[];
+  value: Value;
+  onChange(value: Value): unknown;
+}
+
+/** Picks one value and closes. */
+export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
+  const { options, value, onChange, ...sheet } = props;
+  return (
+    <Sheet {...sheet}>
+      <Column gap="sm" role="radiogroup">
+        {options.map(({ value: optionValue, ...option }) => (
+          <OptionCard
+            key={option.label}
+            {...option}
+            isSelected={optionValue === value}
+            onPress={() => {
+              onChange(optionValue);
+              sheet.onClose();
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}
+
+const sheetRadius = Platform.OS === 'ios' ? 34 : radii.sheet;
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: sheetRadius,
+    borderTopRightRadius: sheetRadius,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 40, height: 5, marginTop: 10, backgroundColor: colors.border },
+  content: { padding: sizes.gutter, paddingTop: spacing.md },
+}));

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export interface ImportParams {
+  Import: undefined;
+  HighlightsImport: undefined;
+  Export: undefined;
+}
+
+export const importRoutes: RouteTable<ImportParams> = {};

@@ -1,0 +1,11 @@
+/* global jest */
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
