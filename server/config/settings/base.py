@@ -33,6 +33,7 @@ INSTALLED_APPS = [
     "sync",
     "uploads",
     "realtime",
+    "pages",
     "sharing",
     "social",
     "reviews",
