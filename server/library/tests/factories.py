@@ -1,8 +1,10 @@
+import datetime
+
 import factory
 
 from accounts.tests.factories import UserFactory
 from catalog.tests.factories import CatalogBookFactory
-from library.models import Annotation, UserBook
+from library.models import Annotation, ProgressLog, UserBook
 
 
 class UserBookFactory(factory.django.DjangoModelFactory):
@@ -25,3 +27,14 @@ class AnnotationFactory(factory.django.DjangoModelFactory):
     user = factory.SelfAttribute("book.user")
     type = Annotation.Type.QUOTE
     text = "A sentence worth keeping."
+
+
+class ProgressLogFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = ProgressLog
+
+    book = factory.SubFactory(UserBookFactory)
+    user = factory.SelfAttribute("book.user")
+    value = 30
+    total = 300
+    date = datetime.date(2026, 3, 2)
