@@ -1,5 +1,0 @@
-import type { AlertServices } from '../alerts';
-
-export function createAlertServices(): AlertServices {
-  return {};
-}
