@@ -4,6 +4,7 @@ from typing import ClassVar
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models, transaction
+from django.utils import timezone
 
 from core.limits import MAX_DISPLAY_NAME_LENGTH
 from core.tokens import SHARE_TOKEN_LENGTH
@@ -100,3 +101,46 @@ class Session(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class MagicLink(models.Model):
+    """An e-mailed proof of owning an address. Recent rows are also the rate limit's counter."""
+
+    class Purpose(models.TextChoices):
+        SIGN_IN = "sign_in"
+        DELETE_ACCOUNT = "delete_account"
+
+    token_hash = models.CharField(max_length=64, unique=True)
+    purpose = models.CharField(choices=Purpose)
+    email = models.EmailField(db_index=True)
+    client_network = models.CharField(max_length=64)
+    created_at = models.DateTimeField(default=timezone.now, db_index=True)
+    used_at = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return f"{self.purpose} {self.email}"
+
+
+class Identity(models.Model):
+    """An account at an identity provider that signs in as `user`."""
+
+    class Provider(models.TextChoices):
+        APPLE = "apple"
+        GOOGLE = "google"
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="identities")
+    provider = models.CharField(choices=Provider)
+    subject = models.CharField(max_length=255)
+    # Apple only: the token that account deletion revokes, and the client it was issued to.
+    refresh_token = models.TextField(blank=True)
+    client_id = models.TextField(blank=True)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        verbose_name_plural = "identities"
+        constraints = [
+            models.UniqueConstraint(fields=["provider", "subject"], name="identity_unique_subject")
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.provider} {self.subject}"

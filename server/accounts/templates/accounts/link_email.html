@@ -1,0 +1,1 @@
+<a href="{{ url }}">{{ content.action }}</a>
