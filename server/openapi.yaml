@@ -3,6 +3,85 @@ info:
   title: Pacemark API
   version: '1'
 paths:
+  /api/v1/auth/magic-links:
+    post:
+      operationId: authMagicLinksCreate
+      description: E-mail a sign-in link, whether or not the address has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailAddressRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/magic-links/redeem:
+    post:
+      operationId: authMagicLinksRedeemCreate
+      description: Exchange a link's token for a session. The first sign-in creates
+        the account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Credentials'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/magic-links/resend:
+    post:
+      operationId: authMagicLinksResendCreate
+      description: E-mail a new link to the address of a used or expired one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailAddress'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/session:
+    delete:
+      operationId: authSessionDestroy
+      description: 'Sign out: revoke the caller''s session token.'
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/health:
     get:
       operationId: healthRetrieve
@@ -20,8 +99,59 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/profile:
+    get:
+      operationId: profileRetrieve
+      tags:
+      - profile
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnProfile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    Credentials:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          nullable: true
+        token:
+          type: string
+      required:
+      - email
+      - token
+      - userId
+    EmailAddress:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    EmailAddressRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Health:
       type: object
       properties:
@@ -33,6 +163,48 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    MagicLinkTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+      required:
+      - token
+    OwnProfile:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        displayName:
+          type: string
+          readOnly: true
+        avatarMediaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        isPublic:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - avatarMediaId
+      - createdAt
+      - displayName
+      - email
+      - isPublic
+      - userId
     Error:
       type: object
       properties:
@@ -47,6 +219,10 @@ components:
       - code
       - message
       - fields
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
   responses:
     Error:
       description: A refusal or a failure, identified by its code.
