@@ -17,7 +17,7 @@ export interface Option<Value> {
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** The segments share the width, and scroll when their labels do not fit. */

@@ -116,7 +116,7 @@ interface OptionSheetProps<Value> extends SheetControl {
   title: string;
   options: readonly (Option<Value> & { description?: string; icon?: LucideIcon })[];
   value: Value;
-  onChange(value: Value): unknown;
+  onChange(value: NoInfer<Value>): unknown;
 }
 
 /** Picks one value and closes. */
