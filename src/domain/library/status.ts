@@ -10,3 +10,8 @@ export function getDisplayStatus(
   }
   return book.status === 'finished' && book.isAbandoned ? 'abandoned' : book.status;
 }
+
+/** From 0 to 1. Zero while the total is unknown. */
+export function getProgressFraction({ progress }: Pick<Book, 'progress'>): number {
+  return progress.total ? progress.current / progress.total : 0;
+}

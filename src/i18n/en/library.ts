@@ -1,1 +1,42 @@
-export default {} as const;
+export default {
+  count_one: '{{value}} book',
+  count_other: '{{value}} books',
+  tab: '{{status}} {{value}}',
+  search: 'Search your library',
+  closeSearch: 'Close search',
+  searchPlaceholder: 'Title, author, series or tag',
+  addBook: 'Add a book',
+  view: {
+    title: 'Sort and layout',
+    grid: 'Covers',
+    list: 'List',
+    recent: 'Most recent',
+    byTitle: 'Title',
+    author: 'Author',
+    rating: 'Your rating',
+    shortest: 'Shortest first',
+  },
+  roulette: { title: 'Can’t choose?', message: 'Let the roulette pick your next read' },
+  due: 'Due {{date}}',
+  noPlan: 'No plan',
+  progress: 'Progress in {{title}}',
+  firstBook: {
+    title: 'Add your first book',
+    message: 'Find it in the catalog, or bring your whole library from another tracker.',
+    catalog: 'Search the catalog',
+    import: 'Import a library',
+  },
+  empty: {
+    want: { title: 'Nothing waiting', message: 'Books you want to read gather here.' },
+    reading: {
+      title: 'Nothing on the go',
+      message: 'Log a page of any book and it moves here.',
+    },
+    finished: { title: 'No finished books yet', message: 'Your first one will look good here.' },
+  },
+  noMatch: {
+    title: 'No match here',
+    message: 'Try another word, or add it as a new book.',
+    elsewhere: 'Show {{value}} in {{status}}',
+  },
+} as const;
