@@ -1,4 +1,4 @@
-import type { Book, Progress, ProgressLog } from '../records';
+import type { Book, CalendarDate, Progress, ProgressLog } from '../records';
 import { compareText } from '../text';
 
 function compareLogs(left: ProgressLog, right: ProgressLog): number {
@@ -38,4 +38,24 @@ export function computeCurrent(book: Book, logs: readonly ProgressLog[]): number
   }
   const latest = listEffectiveLogs(logsOfRead).at(-1);
   return latest ? convertLogValue(latest, book.progress) : 0;
+}
+
+/** The latest reading date among the effective logs of one book. */
+export function getLastLogDate(logs: readonly ProgressLog[]): CalendarDate | null {
+  const dates = listEffectiveLogs(logs).map((log) => log.date);
+  return dates.sort().at(-1) ?? null;
+}
+
+/** Returns the effective logs of the current read, in reading order. */
+export function listCurrentLogs(book: Book, logs: readonly ProgressLog[]): ProgressLog[] {
+  return listEffectiveLogs(logs).filter((log) => log.readIndex === book.readIndex);
+}
+
+export function hasLoggedReading(book: Book, logs: readonly ProgressLog[]): boolean {
+  return listCurrentLogs(book, logs).some((log) => log.kind === 'reading');
+}
+
+/** Returns `book` with `current` derived from `logs`. */
+export function applyLogs(book: Book, logs: readonly ProgressLog[]): Book {
+  return { ...book, progress: { ...book.progress, current: computeCurrent(book, logs) } };
 }
