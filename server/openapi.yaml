@@ -115,6 +115,25 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/reports:
+    post:
+      operationId: reportsCreate
+      description: Report content that the caller can see to the moderators.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Credentials:
@@ -205,6 +224,38 @@ components:
       - email
       - isPublic
       - userId
+    ReportRequest:
+      type: object
+      properties:
+        targetType:
+          type: string
+          minLength: 1
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - abuse
+          - inappropriate
+          - incorrect
+          - other
+          type: string
+          description: |-
+            * `spam` - spam
+            * `abuse` - abuse
+            * `inappropriate` - inappropriate
+            * `incorrect` - incorrect
+            * `other` - other
+          x-spec-enum-id: 49ac6a11d7670e20
+        details:
+          type: string
+          maxLength: 1000
+      required:
+      - details
+      - reason
+      - targetId
+      - targetType
     Error:
       type: object
       properties:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-api_urlpatterns: list[URLPattern] = []
+from moderation.views import ReportsView
+
+api_urlpatterns = [path("reports", ReportsView.as_view())]
