@@ -13,13 +13,13 @@ AUDIENCE = "pacemark-session"
 def create_session_token(user: User) -> str:
     session = Session.objects.create(user=user)
     claims = {"sub": str(user.id), "sid": str(session.id), "aud": AUDIENCE}
-    return jwt.encode(claims, settings.SECRET_KEY, algorithm=ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(), algorithm=ALGORITHM)
 
 
 def authenticate_token(token: str) -> Session:
     """Return the session of `token`, or raise with `session_expired` or `account_deleted`."""
     try:
-        claims = jwt.decode(token, settings.SECRET_KEY, algorithms=[ALGORITHM], audience=AUDIENCE)
+        claims = jwt.decode(token, _get_signing_key(), algorithms=[ALGORITHM], audience=AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise AuthenticationFailed("The session token is invalid.", "session_expired") from error
 
@@ -30,3 +30,7 @@ def authenticate_token(token: str) -> Session:
     if User.objects.filter(id=claims["sub"]).exists():
         raise AuthenticationFailed("The session was revoked.", "session_expired")
     raise AuthenticationFailed("The account was deleted.", "account_deleted")
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(settings.SECRET_KEY, ALGORITHM)

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from catalog.models import CatalogBook
+from core.limits import MAX_TITLE_LENGTH, MAX_TOTAL
 
 
 class CatalogBookSerializer(serializers.ModelSerializer):
@@ -16,3 +17,21 @@ class CatalogBookSerializer(serializers.ModelSerializer):
             "genre",
             "cover_media_id",
         )
+
+
+class EditionSerializer(serializers.Serializer):
+    """The description of a book that a reader makes public."""
+
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    authors = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_TITLE_LENGTH), default=list
+    )
+    isbn = serializers.RegexField(r"^[0-9]{13}$", allow_null=True, default=None)
+    page_count = serializers.IntegerField(
+        min_value=1, max_value=MAX_TOTAL, allow_null=True, default=None
+    )
+    chapter_count = serializers.IntegerField(
+        min_value=1, max_value=MAX_TOTAL, allow_null=True, default=None
+    )
+    genre = serializers.CharField(max_length=MAX_TITLE_LENGTH, allow_null=True, default=None)
+    cover_media_id = serializers.UUIDField(allow_null=True, default=None)

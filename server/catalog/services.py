@@ -1,0 +1,117 @@
+"""Links readers' copies to shared entries, and decides what an entry makes public."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from django.db import transaction
+from djangorestframework_camel_case.util import underscoreize
+
+from accounts.locks import acquire_transaction_lock
+from accounts.models import User
+from catalog.matching import EntryIndex
+from catalog.models import CatalogBook
+from catalog.serializers import EditionSerializer
+from library.models import UserBook
+
+# Matching uses two alternative keys, which one unique constraint cannot express.
+WRITE_LOCK = "catalog-entries"
+EDITION_FIELDS = list(EditionSerializer().fields)
+LISTING_FIELDS = [
+    *EDITION_FIELDS,
+    "is_listed",
+    "created_by_id",
+    "match_key",
+    "search_title",
+    "search_text",
+]
+
+
+@transaction.atomic(savepoint=False)
+def link_books(user: User, books: list[UserBook]) -> None:
+    """Set `catalog_book_id` on each of `books` that lacks a valid one. Saves no book."""
+    claimed_ids = {book.catalog_book_id for book in books if book.catalog_book_id}
+    valid_ids = set(CatalogBook.objects.filter(id__in=claimed_ids).values_list("id", flat=True))
+    unlinked_books = [book for book in books if book.catalog_book_id not in valid_ids]
+    if not unlinked_books:
+        return
+    entries = _store_entries([_describe_book(user, book) for book in unlinked_books])
+    for book, entry in zip(unlinked_books, entries, strict=True):
+        book.catalog_book_id = entry.id
+
+
+@transaction.atomic
+def find_or_create_entry(user: User, edition: dict[str, Any]) -> CatalogBook:
+    """Return the listed entry for `edition`, the validated data of an EditionSerializer."""
+    return _store_entries([_build_candidate(user, edition, is_listed=True)])[0]
+
+
+@transaction.atomic
+def list_entry(catalog_book: CatalogBook, user: User | None = None) -> None:
+    """List an unlisted entry, described by the copy of `user` instead of its first importer's."""
+    if catalog_book.is_listed:
+        return
+    acquire_transaction_lock(WRITE_LOCK)
+    catalog_book.refresh_from_db()
+    if catalog_book.is_listed:
+        return
+    book = UserBook.objects.filter(user=user, catalog_book=catalog_book).first()
+    if book:
+        # A copy's genre and cover are the reader's own, so they stay private.
+        field_names = ("title", "authors", "isbn", "page_count", "chapter_count")
+        edition = {name: getattr(book, name) for name in field_names}
+    else:
+        edition = {"title": catalog_book.title, "authors": catalog_book.authors[:1]}
+    _overwrite_entry(catalog_book, _build_candidate(user, edition, is_listed=True))
+    catalog_book.save()
+
+
+@transaction.atomic
+def release_entries(user: User) -> None:
+    """Prepare for the deletion of `user`: delete the entries that no one else uses."""
+    acquire_transaction_lock(WRITE_LOCK)
+    CatalogBook.objects.filter(created_by=user).update(cover_media_id=None)
+
+
+def _describe_book(user: User, book: UserBook) -> CatalogBook:
+    if book.catalog_submission:
+        submission = EditionSerializer(data=underscoreize(book.catalog_submission))
+        if submission.is_valid():
+            return _build_candidate(user, submission.validated_data, is_listed=True)
+    edition = {"title": book.title, "authors": book.authors[:1], "isbn": book.isbn}
+    return _build_candidate(user, edition, is_listed=False)
+
+
+def _build_candidate(user: User | None, edition: dict[str, Any], *, is_listed: bool) -> CatalogBook:
+    candidate = CatalogBook(**edition, is_listed=is_listed, created_by_id=user.id if user else None)
+    candidate.match_key = candidate.build_match_key()
+    return candidate
+
+
+def _store_entries(candidates: Sequence[CatalogBook]) -> list[CatalogBook]:
+    """Return the entry of each unsaved candidate, creating and listing entries as needed."""
+    acquire_transaction_lock(WRITE_LOCK)
+    index = EntryIndex(candidates)
+    entries = []
+    changed_entries = {}
+    for candidate in candidates:
+        entry = index.find_match(candidate)
+        if entry is None:
+            entry = changed_entries[candidate.id] = candidate
+        elif candidate.is_listed and not entry.is_listed:
+            _overwrite_entry(entry, candidate)
+            changed_entries[entry.id] = entry
+        index.add(entry)
+        entries.append(entry)
+    CatalogBook.objects.bulk_create(
+        changed_entries.values(),
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=LISTING_FIELDS,
+    )
+    return entries
+
+
+def _overwrite_entry(entry: CatalogBook, candidate: CatalogBook) -> None:
+    """Replace every value, so that listing exposes nothing that only an importer supplied."""
+    for name in LISTING_FIELDS:
+        setattr(entry, name, getattr(candidate, name))
