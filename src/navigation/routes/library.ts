@@ -1,5 +1,8 @@
 import { BookScreen, type BookTab } from '@/screens/library/BookScreen';
 import { BookTextScreen } from '@/screens/library/BookTextScreen';
+import { RouletteScreen } from '@/screens/library/RouletteScreen';
+import { LicencesScreen } from '@/screens/settings/LicencesScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -9,9 +12,13 @@ export interface LibraryParams {
   Roulette: undefined;
   Stats: undefined;
   Settings: undefined;
+  Licences: undefined;
 }
 
 export const libraryRoutes: RouteTable<LibraryParams> = {
   Book: { component: BookScreen, path: 'books/:bookId' },
   BookText: { component: BookTextScreen, path: 'books/:bookId/text/:field' },
+  Roulette: { component: RouletteScreen, path: 'roulette' },
+  Settings: { component: SettingsScreen, path: 'settings' },
+  Licences: { component: LicencesScreen, path: 'licences' },
 };
