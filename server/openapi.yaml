@@ -134,6 +134,78 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/uploads/{id}:
+    get:
+      operationId: uploadsRetrieve
+      description: Download a file that the caller owns or may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: uploadsUpdate
+      description: Store the request body under an id made on the device. Repeating
+        it changes nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: purpose
+        schema:
+          enum:
+          - cover
+          - avatar
+          - annotation
+          - recording
+          - poll
+          - card
+          type: string
+          x-spec-enum-id: 4b714bc3dcb1f405
+          minLength: 1
+        description: |-
+          * `cover` - cover
+          * `avatar` - avatar
+          * `annotation` - annotation
+          * `recording` - recording
+          * `poll` - poll
+          * `card` - card
+        required: true
+      tags:
+      - uploads
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Credentials:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-api_urlpatterns: list[URLPattern] = []
+from uploads.views import UploadView
+
+api_urlpatterns = [path("uploads/<uuid:id>", UploadView.as_view())]

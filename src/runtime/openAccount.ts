@@ -41,7 +41,7 @@ export async function openAccount(
   const api = createApiClient({ ...configuration, httpAdapter, token, onUnauthorized });
   const queryClient = createQueryClient();
   const sync = createSyncEngine({ library, api, services });
-  const media = createMediaStore({ userId, token, library, storage, api, services });
+  const media = createMediaStore({ userId, token, library, storage, services });
 
   return {
     ...credentials,

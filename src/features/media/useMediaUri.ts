@@ -1,2 +1,25 @@
-/** A URI that `Image` or the audio player can load. Null until the file is on the device. */
-export const useMediaUri: (mediaId: string | null) => string | null = () => null;
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useAccount } from '@/runtime/hooks';
+import { getRetryDelay } from '@/sync/media/createUploadQueue';
+import type { MediaKind } from '@/sync/media/mediaFiles';
+
+/**
+ * Loads a file from the device or the server. A record can arrive before its file has been
+ * uploaded, so a failed download is repeated while the caller is mounted.
+ */
+export function useMediaFile(mediaId: string | null, kind: MediaKind): UseQueryResult<string> {
+  const { media } = useAccount();
+  return useQuery({
+    queryKey: ['media', mediaId],
+    queryFn: mediaId === null ? skipToken : () => media.loadFile(mediaId, kind),
+    staleTime: Infinity,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' && getRetryDelay(state.errorUpdateCount - 1),
+  });
+}
+
+/** A URI that `Image` can load. Null until the file is on the device. */
+export function useMediaUri(mediaId: string | null): string | null {
+  return useMediaFile(mediaId, 'image').data ?? null;
+}
