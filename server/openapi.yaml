@@ -3,6 +3,65 @@ info:
   title: Pacemark API
   version: '1'
 paths:
+  /api/v1/account:
+    delete:
+      operationId: accountDestroy
+      description: Delete the caller's account and everything in it, at once.
+      tags:
+      - account
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/apple:
+    post:
+      operationId: authAppleCreate
+      description: Exchange an Apple ID token and its raw nonce for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Credentials'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/google:
+    post:
+      operationId: authGoogleCreate
+      description: Exchange a Google ID token for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoogleSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Credentials'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/auth/magic-links:
     post:
       operationId: authMagicLinksCreate
@@ -20,6 +79,29 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/magic-links/lookup:
+    post:
+      operationId: authMagicLinksLookupCreate
+      description: Describe a sign-in link without consuming it.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicLinkTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MagicLink'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/v1/auth/magic-links/redeem:
@@ -46,29 +128,6 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
-  /api/v1/auth/magic-links/resend:
-    post:
-      operationId: authMagicLinksResendCreate
-      description: E-mail a new link to the address of a used or expired one.
-      tags:
-      - auth
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/MagicLinkTokenRequest'
-        required: true
-      security:
-      - {}
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/EmailAddress'
-          description: ''
-        default:
-          $ref: '#/components/responses/Error'
   /api/v1/auth/session:
     delete:
       operationId: authSessionDestroy
@@ -80,6 +139,32 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/catalog:
+    get:
+      operationId: catalogList
+      description: List the entries that best match a title, an author or an ISBN.
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      tags:
+      - catalog
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CatalogSearchResult'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/v1/health:
@@ -208,6 +293,81 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AppleSignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+        nonce:
+          type: string
+          minLength: 1
+        authorizationCode:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          description: Apple reveals it only on the first authorization.
+      required:
+      - authorizationCode
+      - idToken
+      - name
+      - nonce
+    CatalogSearchResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        authors:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        isbn:
+          type: string
+          readOnly: true
+          nullable: true
+        pageCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        chapterCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        genre:
+          type: string
+          readOnly: true
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        averageRating:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        reviewCount:
+          type: integer
+          readOnly: true
+      required:
+      - authors
+      - averageRating
+      - chapterCount
+      - coverMediaId
+      - genre
+      - id
+      - isbn
+      - pageCount
+      - reviewCount
+      - title
     Credentials:
       type: object
       properties:
@@ -224,15 +384,6 @@ components:
       - email
       - token
       - userId
-    EmailAddress:
-      type: object
-      properties:
-        email:
-          type: string
-          format: email
-          maxLength: 254
-      required:
-      - email
     EmailAddressRequest:
       type: object
       properties:
@@ -243,6 +394,14 @@ components:
           maxLength: 254
       required:
       - email
+    GoogleSignInRequest:
+      type: object
+      properties:
+        idToken:
+          type: string
+          minLength: 1
+      required:
+      - idToken
     Health:
       type: object
       properties:
@@ -254,6 +413,17 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    MagicLink:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+        isRedeemable:
+          type: boolean
+      required:
+      - email
+      - isRedeemable
     MagicLinkTokenRequest:
       type: object
       properties:

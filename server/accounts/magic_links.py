@@ -7,7 +7,6 @@ from datetime import timedelta
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
 
@@ -19,7 +18,7 @@ from core.errors import ApiError
 logger = logging.getLogger(__name__)
 
 RATE_LIMIT_WINDOW = timedelta(hours=1)
-# An expired link can be resent until its row is deleted.
+# The app can offer to resend an expired link until its row is deleted.
 RETENTION_PERIOD = timedelta(days=7)
 
 
@@ -44,26 +43,19 @@ def send_magic_link(email: str, purpose: MagicLink.Purpose, client_network: str)
         ) from error
 
 
-def resend_sign_in_link(token: str, client_network: str) -> str:
-    """Send a new link to the address of the used or expired `token`, and return the address."""
-    link = _filter_by_token(token, MagicLink.Purpose.SIGN_IN).first()
+def get_magic_link(token: str, purpose: MagicLink.Purpose) -> MagicLink:
+    """Return the link of `token`, even a used or expired one."""
+    link = MagicLink.objects.filter(token_hash=_hash_token(token), purpose=purpose).first()
     if link is None:
         raise ApiError("link_invalid", "The token is unknown.")
-    send_magic_link(link.email, MagicLink.Purpose.SIGN_IN, client_network)
-    return link.email
-
-
-def find_valid_link(token: str, purpose: MagicLink.Purpose) -> MagicLink | None:
-    return _filter_valid(_filter_by_token(token, purpose)).first()
+    return link
 
 
 def consume_magic_link(token: str, purpose: MagicLink.Purpose) -> str:
     """Mark the link as used and return its address. One of several concurrent calls succeeds."""
-    links = _filter_by_token(token, purpose)
-    link = links.first()
-    if link is None:
-        raise ApiError("link_invalid", "The token is unknown.")
-    if _filter_valid(links).update(used_at=timezone.now()) == 0:
+    link = get_magic_link(token, purpose)
+    unused_links = MagicLink.objects.filter(id=link.id, used_at=None)
+    if not link.is_redeemable or unused_links.update(used_at=timezone.now()) == 0:
         raise ApiError("link_expired", "The link has expired or was already used.")
     return link.email
 
@@ -83,15 +75,6 @@ def _save_within_rate_limits(link: MagicLink) -> None:
             "too_many_links", "Too many links were requested.", status.HTTP_429_TOO_MANY_REQUESTS
         )
     link.save()
-
-
-def _filter_by_token(token: str, purpose: MagicLink.Purpose) -> QuerySet[MagicLink]:
-    return MagicLink.objects.filter(token_hash=_hash_token(token), purpose=purpose)
-
-
-def _filter_valid(links: QuerySet[MagicLink]) -> QuerySet[MagicLink]:
-    lifetime = timedelta(minutes=settings.MAGIC_LINK_LIFETIME_MINUTES)
-    return links.filter(used_at=None, created_at__gt=timezone.now() - lifetime)
 
 
 def _hash_token(token: str) -> str:

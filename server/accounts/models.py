@@ -1,6 +1,8 @@
 import uuid
+from datetime import timedelta
 from typing import ClassVar
 
+from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models, transaction
@@ -119,6 +121,11 @@ class MagicLink(models.Model):
 
     def __str__(self) -> str:
         return f"{self.purpose} {self.email}"
+
+    @property
+    def is_redeemable(self) -> bool:
+        lifetime = timedelta(minutes=settings.MAGIC_LINK_LIFETIME_MINUTES)
+        return self.used_at is None and timezone.now() < self.created_at + lifetime
 
 
 class Identity(models.Model):

@@ -13,6 +13,24 @@ class MagicLinkTokenSerializer(serializers.Serializer):
     token = serializers.CharField()
 
 
+class MagicLinkSerializer(serializers.Serializer):
+    email = serializers.EmailField()
+    is_redeemable = serializers.BooleanField()
+
+
+class GoogleSignInSerializer(serializers.Serializer):
+    id_token = serializers.CharField()
+
+
+class AppleSignInSerializer(serializers.Serializer):
+    id_token = serializers.CharField()
+    nonce = serializers.CharField()
+    authorization_code = serializers.CharField()
+    name = serializers.CharField(
+        allow_blank=True, help_text="Apple reveals it only on the first authorization."
+    )
+
+
 class CredentialsSerializer(serializers.Serializer):
     user_id = serializers.UUIDField()
     email = serializers.EmailField(allow_null=True)

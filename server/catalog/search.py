@@ -7,6 +7,7 @@ from django.db.models import Q, QuerySet
 from catalog.isbn import parse_isbn
 from catalog.models import CatalogBook
 from catalog.text import build_search_text
+from reviews.ratings import annotate_ratings
 
 MAX_RESULT_COUNT = 30
 MAX_CANDIDATE_COUNT = 200
@@ -16,7 +17,7 @@ TYPO_SIMILARITY_THRESHOLDS = (0.7, 0.4)
 
 def search_catalog(query: str) -> list[CatalogBook]:
     if isbn := parse_isbn(query):
-        return list(CatalogBook.objects.filter_listed().filter(isbn=isbn)[:MAX_RESULT_COUNT])
+        return _load_results(CatalogBook.objects.filter_listed().filter(isbn=isbn))
     search_text = build_search_text(query)
     if not search_text:
         return []
@@ -53,4 +54,8 @@ def _rank_candidates(candidate_ids: QuerySet, search_text: str) -> list[CatalogB
     title_score = TrigramSimilarity("search_title", search_text)
     candidates = CatalogBook.objects.filter(id__in=candidate_ids)
     ranked = candidates.order_by((word_score + title_score).desc(), "search_title", "id")
-    return list(ranked[:MAX_RESULT_COUNT])
+    return _load_results(ranked)
+
+
+def _load_results(entries: QuerySet[CatalogBook]) -> list[CatalogBook]:
+    return list(annotate_ratings(entries)[:MAX_RESULT_COUNT])

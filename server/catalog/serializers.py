@@ -3,6 +3,8 @@ from rest_framework import serializers
 from catalog.models import CatalogBook
 from core.limits import MAX_TITLE_LENGTH, MAX_TOTAL
 
+MAX_QUERY_LENGTH = 200
+
 
 class CatalogBookSerializer(serializers.ModelSerializer):
     class Meta:
@@ -17,6 +19,20 @@ class CatalogBookSerializer(serializers.ModelSerializer):
             "genre",
             "cover_media_id",
         )
+
+
+class CatalogSearchResultSerializer(CatalogBookSerializer):
+    average_rating = serializers.FloatField(allow_null=True, read_only=True)
+    review_count = serializers.IntegerField(read_only=True)
+
+    class Meta:
+        model = CatalogBook
+        read_only_fields = CatalogBookSerializer.Meta.fields
+        fields = (*read_only_fields, "average_rating", "review_count")
+
+
+class CatalogQuerySerializer(serializers.Serializer):
+    query = serializers.CharField(max_length=MAX_QUERY_LENGTH, allow_blank=True)
 
 
 class EditionSerializer(serializers.Serializer):

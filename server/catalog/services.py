@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, ManyToOneRel, OuterRef
 from djangorestframework_camel_case.util import underscoreize
 
 from accounts.locks import acquire_transaction_lock
@@ -65,11 +67,27 @@ def list_entry(catalog_book: CatalogBook, user: User | None = None) -> None:
     catalog_book.save()
 
 
-@transaction.atomic
-def release_entries(user: User) -> None:
-    """Prepare for the deletion of `user`: delete the entries that no one else uses."""
+def release_entries(user: User) -> list[UUID]:
+    """Detach the covers of `user`, and return the ids of the entries that may go with the user."""
     acquire_transaction_lock(WRITE_LOCK)
-    CatalogBook.objects.filter(created_by=user).update(cover_media_id=None)
+    CatalogBook.objects.filter(created_by=user).exclude(cover_media_id=None).update(
+        cover_media_id=None
+    )
+    created = CatalogBook.objects.filter(created_by=user).values_list("id", flat=True)
+    unlisted = CatalogBook.objects.filter(userbook__user=user, is_listed=False)
+    return list(created.union(unlisted.values_list("id", flat=True)))
+
+
+def delete_unused_entries(entry_ids: list[UUID]) -> None:
+    """Delete those of `entry_ids` that no row of any model refers to."""
+    entries = CatalogBook.objects.filter(id__in=entry_ids)
+    for relation in CatalogBook._meta.get_fields(include_hidden=True):
+        if isinstance(relation, ManyToOneRel):
+            rows = relation.field.model._base_manager.filter(
+                **{relation.field.name: OuterRef("id")}
+            )
+            entries = entries.exclude(Exists(rows))
+    entries.delete()
 
 
 def _describe_book(user: User, book: UserBook) -> CatalogBook:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-api_urlpatterns: list[URLPattern] = []
+from catalog.views import CatalogSearchView
+
+api_urlpatterns = [path("catalog", CatalogSearchView.as_view())]
