@@ -26,5 +26,5 @@ def list_chosen_book(user: User, choice: dict[str, Any]) -> CatalogBook:
     entry = CatalogBook.objects.filter(Q(is_listed=True) | has_copy, id=entry_id).first()
     if entry is None:
         return find_or_create_entry(user, edition)
-    list_entry(entry)
+    list_entry(entry, user)
     return entry

@@ -11,7 +11,7 @@ from catalog.models import CatalogBook
 from clubs.limits import MAX_CLUB_DESCRIPTION_LENGTH, MAX_CLUB_NAME_LENGTH, MAX_EVENT_TITLE_LENGTH
 from core.tokens import SHARE_TOKEN_LENGTH
 from library.models import UserBook
-from social.blocks import get_blocked_user_ids
+from social.blocks import is_blocked_with
 
 SUMMARY_READ_COUNT = 3
 
@@ -33,7 +33,7 @@ class ClubQuerySet(models.QuerySet["Club"]):
     def previewable_by(self, user: User) -> Self:
         """A block between `user` and an admin hides a club that `user` has not joined."""
         members = ClubMember.objects.filter(club=OuterRef("pk"))
-        blocked_admins = members.filter(role=Role.ADMIN, user__in=get_blocked_user_ids(user))
+        blocked_admins = members.filter(is_blocked_with(user, "user"), role=Role.ADMIN)
         return self.filter(Exists(members.filter(user=user)) | ~Exists(blocked_admins))
 
     def with_summary(self, user: User | None) -> Self:
@@ -77,7 +77,7 @@ class ClubMemberQuerySet(models.QuerySet["ClubMember"]):
         members = self.filter(club=viewer.club_id)
         if viewer.is_admin:
             return members
-        return members.exclude(user__in=get_blocked_user_ids(viewer.user))
+        return members.exclude(is_blocked_with(viewer.user, "user"))
 
 
 class ClubMember(models.Model):

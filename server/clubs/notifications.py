@@ -6,7 +6,7 @@ from uuid import UUID
 from accounts.models import User
 from clubs.models import Club
 from realtime.events import emit_event, send_push
-from social.blocks import get_blocked_user_ids
+from social.blocks import is_blocked_with
 
 
 def get_club_room(club_id: UUID) -> str:
@@ -26,7 +26,7 @@ def push_dates_changed(club: Club, user_ids: Iterable[UUID] | None = None) -> No
 
 def push_announcement(club: Club, author: User, **fields: str) -> None:
     """Notify the other members, apart from those with a block between them and `author`."""
-    members = club.members.exclude(user=author).exclude(user__in=get_blocked_user_ids(author))
+    members = club.members.exclude(user=author).exclude(is_blocked_with(author, "user"))
     send_push(list(members.values_list("user", flat=True)), _build_message(club, **fields))
 
 

@@ -1,6 +1,6 @@
-from django.urls import URLPattern, path
+from django.urls import path
 
-from clubs.views import clubs, members, schedule
+from clubs.views import clubs, members, pages, schedule
 
 CLUB = "clubs/<uuid:club_id>"
 READ = f"{CLUB}/reads/<uuid:read_id>"
@@ -27,4 +27,7 @@ api_urlpatterns = [
     path(f"{READ}/pace", schedule.PaceView.as_view()),
 ]
 
-page_urlpatterns: list[URLPattern] = []
+page_urlpatterns = [
+    path("club/<slug:slug>", pages.show_club, name="public-club"),
+    path("invite/<slug:token>", pages.show_club),
+]

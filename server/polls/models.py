@@ -11,7 +11,7 @@ from catalog.models import CatalogBook
 from clubs.models import Club, ClubRead, Role
 from core.tokens import SHARE_TOKEN_LENGTH
 from polls.limits import MAX_QUESTION_LENGTH
-from social.blocks import get_blocked_user_ids
+from social.blocks import is_blocked_with
 
 
 def _match_manager(user: User) -> Q:
@@ -28,7 +28,7 @@ class PollQuerySet(models.QuerySet["Poll"]):
         """A club's members see its polls, and the holders of its link see a standalone one."""
         is_member = Q(club__in=user.club_memberships.values("club"))
         is_guest = Q(id__in=PollGuest.objects.filter(user=user).values("poll"))
-        is_blocked = Q(owner__in=get_blocked_user_ids(user))
+        is_blocked = is_blocked_with(user, "owner")
         return self.filter(_match_manager(user) | ((is_member | is_guest) & ~is_blocked))
 
     def with_options(self) -> Self:

@@ -69,8 +69,8 @@ def close_poll(poll_id: UUID) -> None:
 
 
 @transaction.atomic
-def delete_poll(poll_id: UUID) -> None:
-    poll = _lock_poll(poll_id)
+def delete_poll(poll: Poll) -> None:
+    poll = _lock_poll(poll.id)
     _emit_poll_changed(poll)
     poll.delete()
 

@@ -1,6 +1,6 @@
-from django.urls import URLPattern, path
+from django.urls import path
 
-from polls import views
+from polls import pages, views
 
 POLL = "polls/<uuid:poll_id>"
 
@@ -16,4 +16,7 @@ api_urlpatterns = [
     path(f"{POLL}/link", views.LinkView.as_view()),
 ]
 
-page_urlpatterns: list[URLPattern] = []
+page_urlpatterns = [
+    path("p/<slug:token>", pages.show_poll),
+    path("p/<slug:token>/images/<uuid:option_id>", pages.serve_option_image, name="poll-image"),
+]

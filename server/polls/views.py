@@ -61,8 +61,7 @@ class PollView(APIView):
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, poll_id: UUID) -> Response:
-        require_managed_poll(get_user(request), poll_id)
-        services.delete_poll(poll_id)
+        services.delete_poll(require_managed_poll(get_user(request), poll_id))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

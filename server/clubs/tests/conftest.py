@@ -1,0 +1,1 @@
+from clubs.tests.fixtures import *  # noqa: F403
