@@ -58,9 +58,7 @@ def revoke_invite(club_id: UUID) -> None:
 def join_club(user: User, club_id: UUID) -> None:
     club = lock_club(club_id)
     if club.bans.filter(user=user).exists():
-        raise ApiError(
-            "removed_from_club", "An admin removed the user.", status.HTTP_403_FORBIDDEN
-        )
+        raise ApiError("removed_from_club", "An admin removed the user.", status.HTTP_403_FORBIDDEN)
     _, is_new = ClubMember.objects.get_or_create(club=club, user=user)
     if is_new:
         emit_club_changed(club.id)

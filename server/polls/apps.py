@@ -5,8 +5,8 @@ class PollsConfig(AppConfig):
     name = "polls"
 
     def ready(self) -> None:
-        from polls.access import can_join_poll_room, find_reportable_poll
         from moderation.targets import register_report_target
+        from polls.access import can_join_poll_room, find_reportable_poll
         from polls.services import delete_poll
         from realtime.rooms import register_room_type
 

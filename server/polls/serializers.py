@@ -42,7 +42,7 @@ class NewPollSerializer(serializers.Serializer):
     club_id = serializers.UUIDField(allow_null=True, required=False)
     question = serializers.CharField(max_length=MAX_QUESTION_LENGTH)
     closes_at = serializers.DateTimeField(validators=[validate_year])
-    options = serializers.ListSerializer(
+    options = serializers.ListField(
         child=NewPollOptionSerializer(), min_length=MIN_OPTION_COUNT, max_length=MAX_OPTION_COUNT
     )
 
