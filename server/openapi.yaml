@@ -167,6 +167,765 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/club-invites:
+    get:
+      operationId: clubInvitesList
+      description: List the invite links that the caller can revoke.
+      tags:
+      - club-invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubLink'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/club-invites/{token}:
+    get:
+      operationId: clubInvitesRetrieve
+      description: 'Shows and joins the club of a link: a public club''s `slug` or
+        an invite''s `token`.'
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - club-invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: clubInvitesCreate
+      description: 'Shows and joins the club of a link: a public club''s `slug` or
+        an invite''s `token`.'
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - club-invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs:
+    get:
+      operationId: clubsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClubList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: clubsCreate
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}:
+    get:
+      operationId: clubsRetrieve
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: clubsPartialUpdate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClubInputRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsDestroy
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/bans:
+    get:
+      operationId: clubsBansList
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClubBanList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/bans/{userId}:
+    delete:
+      operationId: clubsBansDestroy
+      description: Let a removed member join again.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/events:
+    get:
+      operationId: clubsEventsList
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubEvent'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: clubsEventsCreate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubEventRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubEvent'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/events/{eventId}:
+    put:
+      operationId: clubsEventsUpdate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubEventRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsEventsDestroy
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/invite:
+    post:
+      operationId: clubsInviteCreate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsInviteDestroy
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/members:
+    get:
+      operationId: clubsMembersList
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClubMemberList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/members/{userId}:
+    put:
+      operationId: clubsMembersUpdate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubRoleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsMembersDestroy
+      description: Leave the club or, as an admin, remove another member, who then
+        cannot rejoin.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/polls:
+    get:
+      operationId: clubsPollsList
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPollList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/reads:
+    get:
+      operationId: clubsReadsList
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubRead'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: clubsReadsCreate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClubReadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubReadSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/reads/{readId}:
+    put:
+      operationId: clubsReadsUpdate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubReadDatesRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsReadsDestroy
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/reads/{readId}/acknowledgement:
+    put:
+      operationId: clubsReadsAcknowledgementUpdate
+      description: Record that the caller planned for, or declined, this end date
+        of a followed read.
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubAcknowledgementRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/reads/{readId}/opt-in:
+    put:
+      operationId: clubsReadsOptInUpdate
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClubOptInRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clubsReadsOptInDestroy
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/{clubId}/reads/{readId}/pace:
+    get:
+      operationId: clubsReadsPaceRetrieve
+      parameters:
+      - in: path
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: readId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubPace'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/at-risk:
+    get:
+      operationId: clubsAtRiskList
+      description: List the clubs that deleting the caller's account would delete.
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/clubs/schedule:
+    get:
+      operationId: clubsScheduleRetrieve
+      description: Return the events of the caller's clubs and the reads followed,
+        from a year ago on.
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubSchedule'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/health:
     get:
       operationId: healthRetrieve
@@ -184,6 +943,252 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/poll-links:
+    get:
+      operationId: pollLinksList
+      description: List the poll links that the caller can revoke.
+      tags:
+      - poll-links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClubLink'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/poll-links/{token}:
+    post:
+      operationId: pollLinksCreate
+      description: Give the caller access to the poll of a link, until the link is
+        revoked.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - poll-links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poll'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls:
+    get:
+      operationId: pollsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPollList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: pollsCreate
+      tags:
+      - polls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPollRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poll'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls/{pollId}:
+    get:
+      operationId: pollsRetrieve
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poll'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: pollsDestroy
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls/{pollId}/close:
+    post:
+      operationId: pollsCloseCreate
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls/{pollId}/link:
+    post:
+      operationId: pollsLinkCreate
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poll'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: pollsLinkDestroy
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls/{pollId}/next-read:
+    post:
+      operationId: pollsNextReadCreate
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PollChoiceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubReadSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/polls/{pollId}/vote:
+    put:
+      operationId: pollsVoteUpdate
+      parameters:
+      - in: path
+        name: pollId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - polls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PollChoiceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Poll'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/profile:
     get:
       operationId: profileRetrieve
@@ -197,6 +1202,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OwnProfile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/public-clubs/{slug}:
+    get:
+      operationId: publicClubsRetrieve
+      description: 'Shows and joins the club of a link: a public club''s `slug` or
+        an invite''s `token`.'
+      parameters:
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public-clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: publicClubsCreate
+      description: 'Shows and joins the club of a link: a public club''s `slug` or
+        an invite''s `token`.'
+      parameters:
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public-clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -313,6 +1365,95 @@ components:
       - idToken
       - name
       - nonce
+    BookChoiceRequest:
+      type: object
+      description: An edition, with its catalog entry when the app knows one.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        authors:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 1000
+        isbn:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[0-9]{13}$
+        pageCount:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        chapterCount:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          nullable: true
+        genre:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 1000
+        coverMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        catalogBookId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - title
+    CatalogBook:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        authors:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        isbn:
+          type: string
+          readOnly: true
+          nullable: true
+        pageCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        chapterCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        genre:
+          type: string
+          readOnly: true
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - authors
+      - chapterCount
+      - coverMediaId
+      - genre
+      - id
+      - isbn
+      - pageCount
+      - title
     CatalogSearchResult:
       type: object
       properties:
@@ -368,6 +1509,303 @@ components:
       - pageCount
       - reviewCount
       - title
+    Club:
+      type: object
+      description: What the holder of a link sees before joining.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        isPublic:
+          type: boolean
+        memberCount:
+          type: integer
+        role:
+          enum:
+          - admin
+          - member
+          - null
+          type: string
+          description: |-
+            * `admin` - Admin
+            * `member` - Member
+          x-spec-enum-id: 13f41d897b84c2c5
+          nullable: true
+        currentReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubReadSummary'
+        slug:
+          type: string
+        inviteToken:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless the caller is admin.
+      required:
+      - currentReads
+      - description
+      - id
+      - inviteToken
+      - isPublic
+      - memberCount
+      - name
+      - role
+      - slug
+    ClubAcknowledgementRequest:
+      type: object
+      properties:
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+    ClubBan:
+      type: object
+      properties:
+        reader:
+          $ref: '#/components/schemas/Reader'
+      required:
+      - reader
+    ClubEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        startsAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - startsAt
+      - title
+    ClubEventRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startsAt:
+          type: string
+          format: date-time
+      required:
+      - startsAt
+      - title
+    ClubInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 2000
+        isPublic:
+          type: boolean
+      required:
+      - name
+    ClubLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the club or the poll.
+        title:
+          type: string
+        token:
+          type: string
+      required:
+      - id
+      - title
+      - token
+    ClubMember:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          description: |-
+            * `admin` - Admin
+            * `member` - Member
+          x-spec-enum-id: 13f41d897b84c2c5
+        reader:
+          $ref: '#/components/schemas/Reader'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - joinedAt
+      - reader
+      - role
+    ClubOptInRequest:
+      type: object
+      properties:
+        bookId:
+          type: string
+          format: uuid
+      required:
+      - bookId
+    ClubPace:
+      type: object
+      properties:
+        figures:
+          allOf:
+          - $ref: '#/components/schemas/ClubPaceFigures'
+          nullable: true
+      required:
+      - figures
+    ClubPaceFigures:
+      type: object
+      properties:
+        readerCount:
+          type: integer
+        lowerQuartile:
+          type: integer
+        median:
+          type: integer
+        upperQuartile:
+          type: integer
+      required:
+      - lowerQuartile
+      - median
+      - readerCount
+      - upperQuartile
+    ClubRead:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        id:
+          type: string
+          format: uuid
+        book:
+          $ref: '#/components/schemas/CatalogBook'
+        ownBookId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The copy with which the caller follows the read.
+      required:
+      - book
+      - endDate
+      - id
+      - ownBookId
+      - startDate
+    ClubReadDatesRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
+    ClubReadSummary:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        id:
+          type: string
+          format: uuid
+        book:
+          $ref: '#/components/schemas/CatalogBook'
+      required:
+      - book
+      - endDate
+      - id
+      - startDate
+    ClubRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          description: |-
+            * `admin` - Admin
+            * `member` - Member
+          x-spec-enum-id: 13f41d897b84c2c5
+      required:
+      - role
+    ClubSchedule:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduledClubEvent'
+        followedReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowedClubRead'
+      required:
+      - events
+      - followedReads
+    ClubSummary:
+      type: object
+      description: What the holder of a link sees before joining.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        isPublic:
+          type: boolean
+        memberCount:
+          type: integer
+        role:
+          enum:
+          - admin
+          - member
+          - null
+          type: string
+          description: |-
+            * `admin` - Admin
+            * `member` - Member
+          x-spec-enum-id: 13f41d897b84c2c5
+          nullable: true
+        currentReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubReadSummary'
+      required:
+      - currentReads
+      - description
+      - id
+      - isPublic
+      - memberCount
+      - name
+      - role
     Credentials:
       type: object
       properties:
@@ -394,6 +1832,40 @@ components:
           maxLength: 254
       required:
       - email
+    FollowedClubRead:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clubId:
+          type: string
+          format: uuid
+        clubName:
+          type: string
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        bookId:
+          type: string
+          format: uuid
+        acknowledgedEndDate:
+          type: string
+          format: date
+      required:
+      - acknowledgedEndDate
+      - bookId
+      - clubId
+      - clubName
+      - endDate
+      - id
+      - startDate
+      - title
     GoogleSignInRequest:
       type: object
       properties:
@@ -432,6 +1904,70 @@ components:
           minLength: 1
       required:
       - token
+    NewClubReadRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        book:
+          $ref: '#/components/schemas/BookChoiceRequest'
+      required:
+      - book
+      - endDate
+      - startDate
+    NewPollOptionRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - text
+          - book
+          - image
+          type: string
+          description: |-
+            * `text` - Text
+            * `book` - Book
+            * `image` - Image
+          x-spec-enum-id: dce8c59b7de31a3f
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        book:
+          $ref: '#/components/schemas/BookChoiceRequest'
+        imageMediaId:
+          type: string
+          format: uuid
+      required:
+      - kind
+    NewPollRequest:
+      type: object
+      properties:
+        clubId:
+          type: string
+          format: uuid
+          nullable: true
+        question:
+          type: string
+          minLength: 1
+          maxLength: 200
+        closesAt:
+          type: string
+          format: date-time
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewPollOptionRequest'
+          maxItems: 10
+          minItems: 2
+      required:
+      - closesAt
+      - options
+      - question
     OwnProfile:
       type: object
       properties:
@@ -466,6 +2002,196 @@ components:
       - email
       - isPublic
       - userId
+    PaginatedClubBanList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubBan'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedClubList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Club'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedClubMemberList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubMember'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPollList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Poll'
+        nextCursor:
+          type: string
+          nullable: true
+    PatchedClubInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 2000
+        isPublic:
+          type: boolean
+    Poll:
+      type: object
+      description: A poll as one viewer sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        club:
+          allOf:
+          - $ref: '#/components/schemas/PollClub'
+          nullable: true
+        question:
+          type: string
+        closesAt:
+          type: string
+          format: date-time
+        isClosed:
+          type: boolean
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/PollOption'
+        ownOptionId:
+          type: string
+          format: uuid
+          nullable: true
+        voteCounts:
+          type: array
+          items:
+            type: integer
+          nullable: true
+          readOnly: true
+          description: In the order of `options`. Null until the caller votes or the
+            poll closes.
+        canManage:
+          type: boolean
+        shareToken:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless `canManage`.
+        nextReadId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - canManage
+      - closesAt
+      - club
+      - id
+      - isClosed
+      - nextReadId
+      - options
+      - ownOptionId
+      - question
+      - shareToken
+      - voteCounts
+    PollChoiceRequest:
+      type: object
+      properties:
+        optionId:
+          type: string
+          format: uuid
+      required:
+      - optionId
+    PollClub:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    PollOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - text
+          - book
+          - image
+          type: string
+          description: |-
+            * `text` - Text
+            * `book` - Book
+            * `image` - Image
+          x-spec-enum-id: dce8c59b7de31a3f
+        label:
+          type: string
+        book:
+          allOf:
+          - $ref: '#/components/schemas/CatalogBook'
+          nullable: true
+        imageMediaId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - book
+      - id
+      - imageMediaId
+      - kind
+      - label
+    Reader:
+      type: object
+      description: The name and avatar of a `Profile`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarMediaId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - avatarMediaId
+      - displayName
+      - id
     ReportRequest:
       type: object
       properties:
@@ -498,6 +2224,30 @@ components:
       - reason
       - targetId
       - targetType
+    ScheduledClubEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        startsAt:
+          type: string
+          format: date-time
+        clubId:
+          type: string
+          format: uuid
+        clubName:
+          type: string
+      required:
+      - clubId
+      - clubName
+      - id
+      - startsAt
+      - title
     Error:
       type: object
       properties:
