@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   'lucide-react-native',
   'standard-navigation',
+  'ical.js',
   'jose',
   'uuid',
 ];

@@ -20,6 +20,10 @@ export function getLocalInstant(date: CalendarDate, time = '00:00'): Date {
   return moment(`${date} ${time}`, `${DATE_FORMAT} HH:mm`).toDate();
 }
 
+export function isCalendarDate(text: string): boolean {
+  return moment.utc(text, DATE_FORMAT, true).isValid();
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,13 +1,11 @@
 import { convertLogValue, listEffectiveLogs } from '../progress/logs';
-import type { Book, CalendarDate, LibraryData, ProgressLog } from '../records';
+import type { Book, CalendarDate, ProgressLog } from '../records';
 
-export interface DailyReading {
-  /** The net pages of each day, summed over books. Days without pages are absent. */
-  pagesByDate: Map<CalendarDate, number>;
-  /** Every day on which a book advanced, also when its page count is unknown. */
-  activeDates: Set<CalendarDate>;
-  /** The days on which each book advanced by an amount that cannot be counted in pages. */
-  uncountedDatesByBookId: Map<string, CalendarDate[]>;
+/** A day on which a book advanced. */
+export interface ReadingDay {
+  date: CalendarDate;
+  /** The net pages read. Null when progress is not in pages and the page count is unknown. */
+  pageCount: number | null;
 }
 
 interface DayOfRead {
@@ -33,46 +31,15 @@ function listDaysOfReads(logs: readonly ProgressLog[]): DayOfRead[] {
   return days;
 }
 
-function getPageCount(book: Book, { opening, closing }: DayOfRead): number | null {
-  if (closing.unit === 'pages') {
-    return closing.total;
-  }
-  return book.pageCount ?? (opening?.unit === 'pages' ? opening.total : null);
-}
-
-function computeGain({ opening, closing }: DayOfRead, scale: Pick<ProgressLog, 'unit' | 'total'>) {
-  return convertLogValue(closing, scale) - (opening ? convertLogValue(opening, scale) : 0);
-}
-
-export function computeDailyReading({
-  books,
-  logsByBookId,
-}: Pick<LibraryData, 'books' | 'logsByBookId'>): DailyReading {
-  const pagesByDate = new Map<CalendarDate, number>();
-  const activeDates = new Set<CalendarDate>();
-  const uncountedDatesByBookId = new Map<string, CalendarDate[]>();
-
-  for (const [bookId, logs] of logsByBookId) {
-    const book = books.get(bookId);
-    if (!book) {
-      continue;
-    }
-    for (const day of listDaysOfReads(logs)) {
-      const { date } = day.closing;
-      const pageCount = getPageCount(book, day);
-      const gain = computeGain(day, pageCount ? { unit: 'pages', total: pageCount } : day.closing);
-      if (gain <= 0) {
-        continue;
-      }
-      activeDates.add(date);
-      if (pageCount) {
-        pagesByDate.set(date, (pagesByDate.get(date) ?? 0) + gain);
-      } else {
-        const dates = uncountedDatesByBookId.get(bookId) ?? [];
-        dates.push(date);
-        uncountedDatesByBookId.set(bookId, dates);
-      }
+export function listReadingDaysOfBook(book: Book, logs: readonly ProgressLog[]): ReadingDay[] {
+  const days: ReadingDay[] = [];
+  for (const { opening, closing } of listDaysOfReads(logs)) {
+    const pageTotal = closing.unit === 'pages' ? closing.total : book.pageCount;
+    const scale = pageTotal === null ? closing : { unit: 'pages' as const, total: pageTotal };
+    const gain = convertLogValue(closing, scale) - (opening ? convertLogValue(opening, scale) : 0);
+    if (gain > 0) {
+      days.push({ date: closing.date, pageCount: pageTotal === null ? null : gain });
     }
   }
-  return { pagesByDate, activeDates, uncountedDatesByBookId };
+  return days;
 }

@@ -1,1 +1,43 @@
-export default {} as const;
+export default {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  markers: {
+    due: 'Milestone',
+    done: 'Done',
+    missed: 'Missed',
+    bookDate: 'Start or finish',
+    club: 'Club',
+  },
+  readTo: 'Read to {{position}}',
+  logMilestone: 'Log {{position}} in {{title}}',
+  bookDates: {
+    started: 'Started reading',
+    finished: 'Finished',
+    stopped: 'Stopped reading',
+    plannedStart: 'Plan starts',
+    plannedFinish: 'Planned finish',
+  },
+  clubDates: { readStart: 'Club read starts', readEnd: 'Club read ends' },
+  empty: {
+    title: 'Nothing on this day',
+    message: 'Plan a book and its milestones appear here.',
+  },
+  dayOff: {
+    action: 'Skip or restore this day',
+    message: 'Switch a book off and its reading is spread over the other days.',
+    weekday: 'Every {{weekday}} is off. Change that in the plan.',
+    reading: 'Reading day',
+    off: 'Day off',
+    excluded: 'Day off for “{{title}}”',
+    restored: 'Reading day restored for “{{title}}”',
+  },
+  showMore: 'Show more',
+  goToToday: 'Go to today',
+  takeBreak: 'Take a break',
+  export: {
+    action: 'Export to your calendar',
+    description: 'Upcoming milestones and club dates as an .ics file',
+    summary: '{{title}}: {{description}}',
+    empty: 'Nothing is planned yet, so there’s nothing to export.',
+  },
+} as const;

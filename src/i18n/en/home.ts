@@ -1,1 +1,41 @@
-export default {} as const;
+export default {
+  title: 'Today',
+  addAnnotation: 'Add an annotation',
+  progress: 'Today’s reading',
+  due: {
+    title: '{{amount}} to go',
+    message_one: '{{read}} of {{goal}} read today',
+    message_other: '{{read}} of {{goal}} read today across {{count}} books',
+    milestones_one: '{{count}} milestone to go',
+    milestones_other: '{{count}} milestones to go',
+    milestonesDone: '{{done}} of {{count}} done today',
+  },
+  done: {
+    title: 'All done for today',
+    message: 'You read {{amount}}. Anything more is a bonus.',
+    ahead: 'You’re already there. Anything more is a bonus.',
+  },
+  restDay: { title: 'Rest day', message: 'Nothing is due today. Next up: {{title}} · {{date}}' },
+  startsLater: {
+    title: 'Your plan is ready',
+    tomorrow: 'Your plan starts tomorrow',
+    message: '{{title}}: read to {{position}} · {{date}}',
+  },
+  noPlan: {
+    title: 'Give a book a finish date',
+    message: 'Pacemark splits it into small daily milestones.',
+    action: 'Plan a book',
+  },
+  streak: '{{count}}-day streak',
+  milestones: 'Today’s milestones',
+  calendar: 'Calendar',
+  inProgress: 'In progress',
+  clubDates: 'This week in your clubs',
+  logProgress: 'Log progress in {{title}}',
+  welcome: {
+    title: 'How it works',
+    add: { title: 'Add a book', message: 'From the catalog, by hand or from another tracker' },
+    plan: { title: 'Pick a date or a pace', message: 'Get a milestone for each reading day' },
+    replan: { title: 'Replan when life happens', message: 'Your progress always stays' },
+  },
+} as const;

@@ -1,3 +1,87 @@
-import type { ReactNode } from 'react';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const HomeScreen: () => ReactNode = () => null;
+import { IconButton, ListGroup, Screen, ScrollContent, Section, TabHeader } from '@/components';
+import { getClubDay } from '@/domain/calendar/items';
+import { selectHomeData } from '@/domain/home/selectHomeData';
+import { QuoteOfTheDayCard } from '@/features/annotations/QuoteOfTheDayCard';
+import { CalendarItemRow } from '@/features/calendar/CalendarItemRow';
+import { ClubReplanOffers } from '@/features/clubs/ClubReplanOffers';
+import { BooksInProgress } from '@/features/home/BooksInProgress';
+import { HowItWorks } from '@/features/home/HowItWorks';
+import { TodayCard } from '@/features/home/TodayCard';
+import { FirstBookPrompt } from '@/features/library/FirstBookPrompt';
+import { CatchUpCard } from '@/features/planning/CatchUpCard';
+import { SyncIndicator } from '@/features/sync/SyncIndicator';
+import { useFormat } from '@/i18n/format';
+import { useLibrary, useToday } from '@/runtime/hooks';
+import type { TabScreenProps } from '@/screens/ScreenProps';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const today = useToday();
+  const data = useLibrary((state) => state);
+  const home = useMemo(() => selectHomeData(data, today), [data, today]);
+  const hasBooks = data.books.size > 0;
+
+  const actions = (
+    <>
+      <SyncIndicator />
+      {hasBooks && (
+        <IconButton
+          icon={PenLine}
+          label={t('addAnnotation')}
+          onPress={() => navigation.navigate('AnnotationEditor')}
+        />
+      )}
+    </>
+  );
+  const openCalendar = {
+    label: t('calendar'),
+    onPress: () => navigation.navigate('Calendar', { date: undefined }),
+  };
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          caption={format.formatDate(today, 'long')}
+          title={t('title')}
+          actions={actions}
+        />
+      }
+    >
+      <ScrollContent>
+        {hasBooks ? <TodayCard home={home} /> : <FirstBookPrompt />}
+        {home.milestones.length > 0 && (
+          <Section title={t('milestones')} action={openCalendar}>
+            <ListGroup>
+              {home.milestones.map((item) => (
+                <CalendarItemRow key={item.book.id} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+        )}
+        <CatchUpCard />
+        <ClubReplanOffers />
+        {home.booksInProgress.length > 0 && <BooksInProgress books={home.booksInProgress} />}
+        {hasBooks ? <QuoteOfTheDayCard /> : <HowItWorks />}
+        {home.clubDates.length > 0 && (
+          <Section title={t('clubDates')}>
+            <ListGroup>
+              {home.clubDates.map((clubDate) => (
+                <CalendarItemRow
+                  key={clubDate.id}
+                  isDateShown
+                  item={{ kind: 'club', date: getClubDay(clubDate), clubDate }}
+                />
+              ))}
+            </ListGroup>
+          </Section>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { getClubDay, listMilestoneItems, type MilestoneItem } from '../calendar/items';
+import { sumMilestones, type Total } from '../calendar/totals';
+import { addDays } from '../dates';
+import { sortBooks } from '../library/sort';
+import { convertLogValue, listEffectiveLogs } from '../progress/logs';
+import type { Book, CalendarDate, ClubDate, LibraryData } from '../records';
+import { computeCurrentStreak } from '../stats/streak';
+import { compareText } from '../text';
+
+const CLUB_DAY_COUNT = 7;
+
+export type HomeInput = Pick<LibraryData, 'books' | 'plans' | 'logsByBookId' | 'clubDates'>;
+
+export type DaySummary =
+  /** `remaining` and `read` are null when the books' units cannot be added up. */
+  | { state: 'due' | 'done'; remaining: Total | null; read: Total | null; fraction: number }
+  | { state: 'restDay' | 'startsLater'; next: MilestoneItem }
+  | { state: 'noPlan' };
+
+export interface HomeData {
+  summary: DaySummary;
+  milestones: MilestoneItem[];
+  /** Most recently read first, paused ones last. */
+  booksInProgress: Book[];
+  /** Today's and the coming week's, in order. */
+  clubDates: ClubDate[];
+  streak: number;
+}
+
+export function getRemainingAmount({ book, milestone }: MilestoneItem): number {
+  return milestone.state === 'done' ? 0 : milestone.targetValue - book.progress.current;
+}
+
+/** The net progress since yesterday, in the unit of the milestone. */
+function getAmountRead({ book, milestone, date }: MilestoneItem, data: HomeInput): number {
+  const logs = listEffectiveLogs(data.logsByBookId.get(book.id) ?? []).filter(
+    (log) => log.readIndex === book.readIndex,
+  );
+  const opening = logs.filter((log) => log.date < date || log.kind === 'baseline').at(-1);
+  const [before = 0, after = 0] = [opening, logs.at(-1)].map(
+    (log) => log && convertLogValue(log, milestone),
+  );
+  return Math.max(0, after - before);
+}
+
+function summarizeMilestones(items: MilestoneItem[], data: HomeInput): DaySummary {
+  const remaining = sumMilestones(items, getRemainingAmount);
+  const read = sumMilestones(items, (item) => getAmountRead(item, data));
+  const doneCount = items.filter(({ milestone }) => milestone.state === 'done').length;
+  if (doneCount === items.length) {
+    return { state: 'done', remaining, read, fraction: 1 };
+  }
+  const fraction =
+    remaining && read ? read.amount / (read.amount + remaining.amount) : doneCount / items.length;
+  return { state: 'due', remaining, read, fraction };
+}
+
+function summarizeFreeDay(items: MilestoneItem[]): DaySummary {
+  const due = items.filter(({ milestone }) => milestone.state === 'due');
+  const [next] = due.sort((left, right) => compareText(left.date, right.date));
+  if (!next) {
+    return { state: 'noPlan' };
+  }
+  const plannedBookIds = new Set(due.map(({ book }) => book.id));
+  const hasStarted = items.some(
+    ({ book, date }) => date < next.date && plannedBookIds.has(book.id),
+  );
+  return { state: hasStarted ? 'restDay' : 'startsLater', next };
+}
+
+export function selectHomeData(data: HomeInput, today: CalendarDate): HomeData {
+  const reading: Book[] = [];
+  data.books.forEach((book) => book.status === 'reading' && reading.push(book));
+  // The plans of books finished before today hold nothing that Home shows.
+  const plans = new Map(
+    [...data.plans].filter(([bookId]) => {
+      const book = data.books.get(bookId);
+      return book?.status !== 'finished' || book.finishedAt === today;
+    }),
+  );
+  const items = listMilestoneItems({ books: data.books, plans }, today);
+  const milestones = items.filter(({ date }) => date === today);
+  const lastClubDay = addDays(today, CLUB_DAY_COUNT);
+
+  return {
+    summary:
+      milestones.length > 0 ? summarizeMilestones(milestones, data) : summarizeFreeDay(items),
+    milestones,
+    booksInProgress: sortBooks(reading, 'recent', data.logsByBookId).sort(
+      (left, right) => Number(left.isPaused) - Number(right.isPaused),
+    ),
+    clubDates: data.clubDates
+      .filter((clubDate) => today <= getClubDay(clubDate) && getClubDay(clubDate) <= lastClubDay)
+      .sort((left, right) => compareText(getClubDay(left), getClubDay(right))),
+    streak: computeCurrentStreak(data, today),
+  };
+}

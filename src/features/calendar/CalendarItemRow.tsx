@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, IconButton, IconTile, ListRow } from '@/components';
+import type { CalendarItem, MilestoneItem } from '@/domain/calendar/items';
+import { getRemainingAmount } from '@/domain/home/selectHomeData';
+import type { AlertTarget } from '@/domain/records';
+import { AlertButton } from '@/features/alerts/AlertButton';
+import { BookRow } from '@/features/common/BookRow';
+import { useProgressActions } from '@/features/progress/ProgressProvider';
+import { useFormat } from '@/i18n/format';
+import { useToday } from '@/runtime/hooks';
+
+import { useItemText } from './useItemText';
+
+const ALERT_TARGET_TYPES: Partial<Record<CalendarItem['kind'], AlertTarget['targetType']>> = {
+  milestone: 'milestone',
+  plannedStart: 'start',
+  plannedFinish: 'finish',
+  club: 'club',
+};
+
+function ItemAlertButton({ item, title }: { item: CalendarItem; title: string }): ReactNode {
+  const today = useToday();
+  const targetType = ALERT_TARGET_TYPES[item.kind];
+  const targetId = item.kind === 'club' ? item.clubDate.id : item.book.id;
+  return targetType && item.date >= today ? (
+    <AlertButton target={{ targetType, targetId, date: item.date }} title={title} />
+  ) : null;
+}
+
+/** A milestone that is due today or was missed can be logged; a later one has an alert. */
+function MilestoneAction({ item }: { item: MilestoneItem }): ReactNode {
+  const { t } = useTranslation('calendar');
+  const format = useFormat();
+  const today = useToday();
+  const { logMilestone } = useProgressActions();
+  const { state, isArchived, targetValue, unit } = item.milestone;
+
+  if (state === 'done' || isArchived) {
+    return <Badge label={t(`markers.${state}`)} tone={state === 'done' ? 'success' : 'warning'} />;
+  }
+  if (item.date > today) {
+    return <ItemAlertButton item={item} title={item.book.title} />;
+  }
+  const position = format.formatPosition(targetValue, unit);
+  return (
+    <IconButton
+      icon={Check}
+      variant={state === 'due' ? 'primary' : 'tonal'}
+      label={t('logMilestone', { position, title: item.book.title })}
+      onPress={() => logMilestone(item.book.id, targetValue)}
+    />
+  );
+}
+
+/** With `isDateShown` the description starts with the item's date. */
+export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boolean }): ReactNode {
+  const { item, isDateShown } = props;
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { title, description } = useItemText()(item);
+  const parts = isDateShown
+    ? [format.formatRelativeDate(item.date, today), description]
+    : [description];
+  const alertButton = <ItemAlertButton item={item} title={title} />;
+
+  if (item.kind === 'club') {
+    return (
+      <ListRow
+        leading={<IconTile icon={Users} tone="info" />}
+        title={title}
+        subtitle={parts.join(' · ')}
+        trailing={alertButton}
+        onPress={() => navigation.navigate('Club', { clubId: item.clubDate.clubId })}
+      />
+    );
+  }
+  if (item.kind === 'milestone' && item.milestone.state === 'due') {
+    const { startValue, targetValue, unit } = item.milestone;
+    const amount = item.date === today ? getRemainingAmount(item) : targetValue - startValue;
+    parts.push(format.formatAmount(amount, unit));
+  }
+  return (
+    <BookRow
+      book={item.book}
+      subtitle={parts.join(' · ')}
+      trailing={item.kind === 'milestone' ? <MilestoneAction item={item} /> : alertButton}
+      onPress={() => navigation.navigate('Book', { bookId: item.book.id })}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ListGroup,
+  ListRow,
+  Sheet,
+  type SheetControl,
+  SwitchRow,
+  Text,
+  useToast,
+} from '@/components';
+import { getWeekday } from '@/domain/dates';
+import { previewDateExcluded, setDateExcluded } from '@/domain/planning/exclusions';
+import type { PlannedBook } from '@/domain/planning/replan';
+import { withUndo } from '@/domain/progress/undo';
+import type { CalendarDate } from '@/domain/records';
+import { useCommit } from '@/features/common/useCommit';
+import { useFormat } from '@/i18n/format';
+import { useAccount, useToday } from '@/runtime/hooks';
+
+interface DayOffSheetProps extends SheetControl {
+  date: CalendarDate;
+  /** The books whose plans run on `date`. */
+  plannedBooks: PlannedBook[];
+}
+
+/** Excludes a date from a plan, or restores it. */
+export function DayOffSheet({ date, plannedBooks, ...sheet }: DayOffSheetProps): ReactNode {
+  const { t } = useTranslation(['calendar', 'planning']);
+  const format = useFormat();
+  const today = useToday();
+  const commit = useCommit();
+  const showToast = useToast();
+  const { store } = useAccount().library;
+  const weekday = getWeekday(date);
+
+  function setExcluded({ book }: PlannedBook, isExcluded: boolean): void {
+    const error = previewDateExcluded(store.getState(), book.id, date, isExcluded, today)?.error;
+    if (error) {
+      showToast({ message: t(`planning:errors.${error}`), isError: true });
+      return;
+    }
+    const { build, undo } = withUndo(setDateExcluded(book.id, date, isExcluded));
+    const message = t(isExcluded ? 'dayOff.excluded' : 'dayOff.restored', { title: book.title });
+    void commit(build, { message, undo });
+  }
+
+  return (
+    <Sheet {...sheet} title={format.formatDate(date, 'long')}>
+      <Text color="textMuted">{t('dayOff.message')}</Text>
+      <ListGroup>
+        {plannedBooks.map((planned) => {
+          const { id, title } = planned.book;
+          const { excludedWeekdays, excludedDates } = planned.status.schedule;
+          if (excludedWeekdays.includes(weekday)) {
+            const subtitle = t('dayOff.weekday', {
+              weekday: format.formatWeekday(weekday, 'long'),
+            });
+            return <ListRow key={id} title={title} subtitle={subtitle} />;
+          }
+          const isReadingDay = !excludedDates.includes(date);
+          return (
+            <SwitchRow
+              key={id}
+              title={title}
+              subtitle={t(isReadingDay ? 'dayOff.reading' : 'dayOff.off')}
+              isOn={isReadingDay}
+              onChange={(isOn) => setExcluded(planned, !isOn)}
+            />
+          );
+        })}
+      </ListGroup>
+    </Sheet>
+  );
+}
