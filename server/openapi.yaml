@@ -1271,6 +1271,63 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/sync/pull:
+    get:
+      operationId: syncPullRetrieve
+      description: Return the next page of the caller's records that changed after
+        `cursor`.
+      parameters:
+      - in: query
+        name: client
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The version of the app.
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 0
+      tags:
+      - sync
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/sync/push:
+    post:
+      operationId: syncPushCreate
+      description: Store a device's changes and deletions. Repeating a push is safe.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncPushRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPushResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/uploads/{id}:
     get:
       operationId: uploadsRetrieve
@@ -2248,6 +2305,920 @@ components:
       - id
       - startsAt
       - title
+    SyncAlertOverride:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+        targetType:
+          enum:
+          - milestone
+          - start
+          - finish
+          - club
+          type: string
+          description: |-
+            * `milestone` - milestone
+            * `start` - start
+            * `finish` - finish
+            * `club` - club
+          x-spec-enum-id: 09ff04ebc0de4c49
+        targetId:
+          type: string
+          maxLength: 160
+        date:
+          type: string
+          format: date
+        setting:
+          $ref: '#/components/schemas/SyncAlertSetting'
+      required:
+      - date
+      - id
+      - setting
+      - targetId
+      - targetType
+    SyncAlertSetting:
+      type: object
+      properties:
+        mode:
+          enum:
+          - default
+          - none
+          - custom
+          type: string
+          description: |-
+            * `default` - default
+            * `none` - none
+            * `custom` - custom
+          x-spec-enum-id: 8a19f705a58c46ef
+        time:
+          type: string
+          format: time
+        offsetMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - mode
+    SyncAnnotation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        bookId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - note
+          - quote
+          - theory
+          - question
+          type: string
+          description: |-
+            * `note` - note
+            * `quote` - quote
+            * `theory` - theory
+            * `question` - question
+          x-spec-enum-id: a6cbbc04b211efe4
+        text:
+          type: string
+          maxLength: 100000
+        page:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        location:
+          type: string
+          nullable: true
+        imageMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        audioMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        audioDurationMs:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        isFavorite:
+          type: boolean
+        source:
+          enum:
+          - typed
+          - camera
+          - voice
+          - shared
+          - imported
+          type: string
+          description: |-
+            * `typed` - typed
+            * `camera` - camera
+            * `voice` - voice
+            * `shared` - shared
+            * `imported` - imported
+          x-spec-enum-id: b79ad8437a4a5e02
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - audioDurationMs
+      - audioMediaId
+      - bookId
+      - createdAt
+      - id
+      - imageMediaId
+      - isFavorite
+      - location
+      - page
+      - source
+      - text
+      - type
+    SyncArchivedMilestone:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        targetValue:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        startValue:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unit:
+          enum:
+          - pages
+          - chapters
+          - percent
+          type: string
+          description: |-
+            * `pages` - pages
+            * `chapters` - chapters
+            * `percent` - percent
+          x-spec-enum-id: edd65ef6fd7c0d5d
+        total:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        readIndex:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        isDone:
+          type: boolean
+      required:
+      - date
+      - isDone
+      - readIndex
+      - startValue
+      - targetValue
+      - total
+      - unit
+    SyncBook:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 1000
+        authors:
+          type: array
+          items:
+            type: string
+        isbn:
+          type: string
+          nullable: true
+          maxLength: 13
+        pageCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        chapterCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        genre:
+          type: string
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        catalogBookId:
+          type: string
+          format: uuid
+          nullable: true
+        origin:
+          enum:
+          - manual
+          - catalog
+          - import
+          type: string
+          description: |-
+            * `manual` - manual
+            * `catalog` - catalog
+            * `import` - import
+          x-spec-enum-id: 9628e375f923578a
+        catalogSubmission:
+          allOf:
+          - $ref: '#/components/schemas/SyncEdition'
+          nullable: true
+        series:
+          type: string
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+        status:
+          enum:
+          - want
+          - reading
+          - finished
+          type: string
+          description: |-
+            * `want` - want
+            * `reading` - reading
+            * `finished` - finished
+          x-spec-enum-id: c47459f905361742
+        isPaused:
+          type: boolean
+        isAbandoned:
+          type: boolean
+        progress:
+          $ref: '#/components/schemas/SyncProgress'
+        readIndex:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        startedAt:
+          type: string
+          format: date
+          nullable: true
+        finishedAt:
+          type: string
+          format: date
+          nullable: true
+        pastReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncPastRead'
+        rating:
+          type: number
+          format: double
+          maximum: 5
+          minimum: 0
+          nullable: true
+        review:
+          type: string
+          maxLength: 100000
+        notes:
+          type: string
+          maxLength: 100000
+        customFields:
+          type: object
+          additionalProperties:
+            type: string
+          readOnly: true
+        visibility:
+          enum:
+          - private
+          - followers
+          - public
+          type: string
+          description: |-
+            * `private` - private
+            * `followers` - followers
+            * `public` - public
+          x-spec-enum-id: 35000e3c44c4dcc4
+        shareToken:
+          type: string
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authors
+      - catalogBookId
+      - catalogSubmission
+      - chapterCount
+      - coverMediaId
+      - createdAt
+      - customFields
+      - finishedAt
+      - genre
+      - id
+      - isAbandoned
+      - isPaused
+      - isbn
+      - notes
+      - origin
+      - pageCount
+      - pastReads
+      - progress
+      - rating
+      - readIndex
+      - review
+      - series
+      - shareToken
+      - startedAt
+      - status
+      - tags
+      - title
+      - visibility
+    SyncChangeRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - profile
+          - book
+          - plan
+          - log
+          - annotation
+          - alertOverride
+          type: string
+          description: |-
+            * `profile` - profile
+            * `book` - book
+            * `plan` - plan
+            * `log` - log
+            * `annotation` - annotation
+            * `alertOverride` - alertOverride
+          x-spec-enum-id: 51ff5bb13e085f84
+        id:
+          type: string
+          minLength: 1
+          maxLength: 200
+        edits:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncEditRequest'
+      required:
+      - edits
+      - id
+      - type
+    SyncDeletion:
+      type: object
+      properties:
+        type:
+          enum:
+          - book
+          - annotation
+          type: string
+          description: |-
+            * `book` - book
+            * `annotation` - annotation
+          x-spec-enum-id: d5f8fee4d7ac2f12
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - type
+    SyncDeletionRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - book
+          - annotation
+          type: string
+          description: |-
+            * `book` - book
+            * `annotation` - annotation
+          x-spec-enum-id: d5f8fee4d7ac2f12
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - type
+    SyncEditRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: Milliseconds since 1970 on the device's clock.
+        values:
+          type: object
+          additionalProperties: {}
+          description: The new value of each edited field, by name.
+      required:
+      - updatedAt
+      - values
+    SyncEdition:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 1000
+        authors:
+          type: array
+          items:
+            type: string
+        isbn:
+          type: string
+          nullable: true
+          maxLength: 13
+        pageCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        chapterCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        genre:
+          type: string
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - authors
+      - chapterCount
+      - coverMediaId
+      - genre
+      - isbn
+      - pageCount
+      - title
+    SyncLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        bookId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - reading
+          - baseline
+          - retraction
+          type: string
+          description: |-
+            * `reading` - reading
+            * `baseline` - baseline
+            * `retraction` - retraction
+          x-spec-enum-id: d0ed32f5e2b9858a
+        value:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unit:
+          enum:
+          - pages
+          - chapters
+          - percent
+          type: string
+          description: |-
+            * `pages` - pages
+            * `chapters` - chapters
+            * `percent` - percent
+          x-spec-enum-id: edd65ef6fd7c0d5d
+        total:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        readIndex:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        date:
+          type: string
+          format: date
+        loggedAt:
+          type: string
+          format: date-time
+        replacesLogId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - bookId
+      - date
+      - id
+      - kind
+      - loggedAt
+      - readIndex
+      - replacesLogId
+      - total
+      - unit
+      - value
+    SyncMilestone:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        targetValue:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - date
+      - targetValue
+    SyncPage:
+      type: object
+      properties:
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/SyncProfile'
+          nullable: true
+        books:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncBook'
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncPlan'
+        logs:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncLog'
+        annotations:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncAnnotation'
+        alertOverrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncAlertOverride'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncDeletion'
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+      required:
+      - alertOverrides
+      - annotations
+      - books
+      - cursor
+      - deletions
+      - hasMore
+      - logs
+      - plans
+      - profile
+    SyncPastRead:
+      type: object
+      properties:
+        startedAt:
+          type: string
+          format: date
+          nullable: true
+        finishedAt:
+          type: string
+          format: date
+          nullable: true
+        isAbandoned:
+          type: boolean
+      required:
+      - finishedAt
+      - isAbandoned
+      - startedAt
+    SyncPlan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        schedule:
+          allOf:
+          - $ref: '#/components/schemas/SyncSchedule'
+          nullable: true
+        archivedMilestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncArchivedMilestone'
+      required:
+      - archivedMilestones
+      - id
+      - schedule
+    SyncProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 80
+        avatarMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        isPublic:
+          type: boolean
+        defaultVisibility:
+          enum:
+          - private
+          - followers
+          - public
+          type: string
+          description: |-
+            * `private` - private
+            * `followers` - followers
+            * `public` - public
+          x-spec-enum-id: 35000e3c44c4dcc4
+        theme:
+          enum:
+          - system
+          - light
+          - dark
+          type: string
+          description: |-
+            * `system` - system
+            * `light` - light
+            * `dark` - dark
+          x-spec-enum-id: a198322308f46a04
+        quoteTime:
+          type: string
+          format: time
+          nullable: true
+        reminderTime:
+          type: string
+          format: time
+          nullable: true
+        widgetQuoteSource:
+          allOf:
+          - $ref: '#/components/schemas/SyncQuoteSource'
+          nullable: true
+        widgetRotationMinutes:
+          enum:
+          - 15
+          - 60
+          - 360
+          - 1440
+          type: integer
+          description: |-
+            * `15` - 15
+            * `60` - 60
+            * `360` - 360
+            * `1440` - 1440
+          x-spec-enum-id: a98ec0b0812a52e7
+        yearlyGoal:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+      required:
+      - avatarMediaId
+      - defaultVisibility
+      - displayName
+      - id
+      - isPublic
+      - quoteTime
+      - reminderTime
+      - theme
+      - widgetQuoteSource
+      - widgetRotationMinutes
+      - yearlyGoal
+    SyncProgress:
+      type: object
+      properties:
+        unit:
+          enum:
+          - pages
+          - chapters
+          - percent
+          type: string
+          description: |-
+            * `pages` - pages
+            * `chapters` - chapters
+            * `percent` - percent
+          x-spec-enum-id: edd65ef6fd7c0d5d
+        total:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        current:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - current
+      - total
+      - unit
+    SyncPushRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        deviceTime:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: The device's clock when it sent the request.
+        appVersion:
+          type: string
+          minLength: 1
+          maxLength: 64
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncChangeRequest'
+          maxItems: 500
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncDeletionRequest'
+          maxItems: 500
+      required:
+      - appVersion
+      - changes
+      - deletions
+      - deviceId
+      - deviceTime
+    SyncPushResult:
+      type: object
+      properties:
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncRejection'
+      required:
+      - rejections
+    SyncQuoteSource:
+      type: object
+      properties:
+        kind:
+          enum:
+          - favorites
+          - book
+          type: string
+          description: |-
+            * `favorites` - favorites
+            * `book` - book
+          x-spec-enum-id: c07e0c12542ce7f3
+        bookId:
+          type: string
+          format: uuid
+      required:
+      - kind
+    SyncRejection:
+      type: object
+      properties:
+        type:
+          enum:
+          - profile
+          - book
+          - plan
+          - log
+          - annotation
+          - alertOverride
+          type: string
+          description: |-
+            * `profile` - profile
+            * `book` - book
+            * `plan` - plan
+            * `log` - log
+            * `annotation` - annotation
+            * `alertOverride` - alertOverride
+          x-spec-enum-id: 51ff5bb13e085f84
+        id:
+          type: string
+        code:
+          enum:
+          - invalid
+          - too_long
+          - incomplete
+          - id_conflict
+          - missing_book
+          - deleted
+          type: string
+          description: |-
+            * `invalid` - invalid
+            * `too_long` - too_long
+            * `incomplete` - incomplete
+            * `id_conflict` - id_conflict
+            * `missing_book` - missing_book
+            * `deleted` - deleted
+          x-spec-enum-id: 0681bccd2aefdd09
+        field:
+          type: string
+          nullable: true
+      required:
+      - code
+      - field
+      - id
+      - type
+    SyncSchedule:
+      type: object
+      properties:
+        mode:
+          enum:
+          - endDate
+          - pace
+          type: string
+          description: |-
+            * `endDate` - endDate
+            * `pace` - pace
+          x-spec-enum-id: ee0612ccc828aa7d
+        unit:
+          enum:
+          - pages
+          - chapters
+          - percent
+          type: string
+          description: |-
+            * `pages` - pages
+            * `chapters` - chapters
+            * `percent` - percent
+          x-spec-enum-id: edd65ef6fd7c0d5d
+        total:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        startDate:
+          type: string
+          format: date
+        startValue:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        endDate:
+          type: string
+          format: date
+        dailyPace:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        distribution:
+          enum:
+          - fixed
+          - even
+          type: string
+          description: |-
+            * `fixed` - fixed
+            * `even` - even
+          x-spec-enum-id: 071af434a9bd026b
+        excludedWeekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+        excludedDates:
+          type: array
+          items:
+            type: string
+            format: date
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncMilestone'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - dailyPace
+      - distribution
+      - endDate
+      - excludedDates
+      - excludedWeekdays
+      - milestones
+      - mode
+      - startDate
+      - startValue
+      - total
+      - unit
     Error:
       type: object
       properties:

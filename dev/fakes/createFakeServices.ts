@@ -20,7 +20,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     ...createFakeSignInServices(core),
     ...createFakeCaptureServices(core),
     ...createFakeAlertServices(core),
-    ...createFakeRealtimeServices(core),
+    ...createFakeRealtimeServices(),
     ...core,
   };
 }

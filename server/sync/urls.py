@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-api_urlpatterns: list[URLPattern] = []
+from sync.views import PullView, PushView
+
+api_urlpatterns = [
+    path("sync/push", PushView.as_view()),
+    path("sync/pull", PullView.as_view()),
+]

@@ -12,7 +12,8 @@ function listChangedKeys(previous: Fields, next: Fields): string[] {
   return Object.keys({ ...previous, ...next }).filter((key) => !isEqual(previous[key], next[key]));
 }
 
-function listChangedFields(previous: Fields, next: Fields): string[] {
+/** Returns the names under which the differences between two records are pushed. */
+export function listChangedFields(previous: Fields, next: Fields): string[] {
   return listChangedKeys(previous, next).flatMap((field) => {
     if (field !== 'customFields') {
       return UNPUSHED_FIELDS.has(field) ? [] : [field];

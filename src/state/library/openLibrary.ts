@@ -38,6 +38,7 @@ export interface Library {
   saveClubDates(clubDates: ClubDate[]): Promise<void>;
   /** Every record with its sync state, by key. */
   records: ReadonlyMap<string, StoredRecord>;
+  /** The keys whose stored values could not be parsed, until they are written again. */
   unreadableKeys: readonly string[];
   getMetadata(): Metadata;
   /** Like `commit`, for sync: writes stored records as given and marks nothing dirty. */
@@ -51,7 +52,8 @@ export async function openLibrary(
   storage: KeyValueStorage,
   { clock, createId }: Pick<CoreServices, 'clock' | 'createId'>,
 ): Promise<Library> {
-  const { records, clubDates, unreadableKeys, ...content } = await readDatabase(storage);
+  const { records, clubDates, ...content } = await readDatabase(storage);
+  const unreadableKeys = new Set(content.unreadableKeys);
   let metadata = content.metadata ?? {
     schemaVersion: SCHEMA_VERSION,
     deviceId: createId(),
@@ -108,6 +110,7 @@ export async function openLibrary(
         for (const [key, stored] of batch) {
           const previous = records.get(key);
           records.set(key, stored);
+          unreadableKeys.delete(key);
           if (previous?.record !== stored.record || previous.deletedAt !== stored.deletedAt) {
             written.push(stored);
           }
@@ -132,7 +135,9 @@ export async function openLibrary(
   return {
     store,
     records,
-    unreadableKeys,
+    get unreadableKeys() {
+      return [...unreadableKeys];
+    },
     onCommit: commits.subscribe,
     getMetadata: () => metadata,
     commit: (build) =>

@@ -12,6 +12,8 @@ export type StoredRecord = TypedRecord & {
   deletedAt?: number;
   /** Why the server refused the last push. The next edit clears it. */
   rejection?: { code: string; field: string | null };
+  /** Marks the copy of a record that another device deleted, until the reader has been told. */
+  isRecovered?: boolean;
 };
 
 export const RECORD_KEY_PREFIX = 'record:';
