@@ -36,5 +36,4 @@ urlpatterns = [
     *clubs.page_urlpatterns,
     *polls.page_urlpatterns,
     *sharing.page_urlpatterns,
-    *social.page_urlpatterns,
 ]

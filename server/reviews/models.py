@@ -9,7 +9,7 @@ from catalog.models import CatalogBook
 from social.blocks import is_blocked_with
 
 RATINGS = range(1, 6)
-MAX_REVIEW_LENGTH = 10_000
+MAX_REVIEW_LENGTH = 20_000
 
 
 class ReviewManager(models.Manager["Review"]):

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from accounts.models import User, Visibility
 from library.models import ProgressLog, UserBook
+from reviews.models import Review
 from social.models import FeedEvent
 
 # Reading that is dated earlier than this is bookkeeping, and makes no event.
@@ -53,6 +54,19 @@ def record_book_changes(user: User, changes: list[tuple[BookState | None, UserBo
         unique_fields=["book", "kind", "date"],
         update_fields=["read_index", "unit", "total", "current", "created_at"],
     )
+
+
+def record_review(review: Review) -> None:
+    """Announce a new review, unless its author's copy of the book is private."""
+    copies = UserBook.objects.filter(user=review.user, catalog_book=review.catalog_book)
+    book = copies.exclude(visibility=Visibility.PRIVATE).first()
+    if book is not None:
+        FeedEvent.objects.get_or_create(
+            book=book,
+            kind=FeedEvent.Kind.REVIEW,
+            date=review.created_at.date(),
+            defaults={"actor": review.user, "review": review, "created_at": review.created_at},
+        )
 
 
 def _affects_feed(before: BookState | None, book: UserBook) -> bool:

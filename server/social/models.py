@@ -8,6 +8,12 @@ from accounts.models import User
 from library.models import Unit, UserBook
 
 
+class FollowState(models.TextChoices):
+    NONE = "none"
+    REQUESTED = "requested"
+    FOLLOWING = "following"
+
+
 class Follow(models.Model):
     """A follow, or a request to follow while `is_accepted` is false."""
 
@@ -24,6 +30,10 @@ class Follow(models.Model):
 
     def __str__(self) -> str:
         return f"{self.follower_id} follows {self.followee_id}"
+
+    @property
+    def state(self) -> FollowState:
+        return FollowState.FOLLOWING if self.is_accepted else FollowState.REQUESTED
 
 
 class Block(models.Model):

@@ -8,6 +8,8 @@ from social.blocks import is_blocked_with
 from social.models import FeedEvent, Follow
 
 SHARED_VISIBILITIES = (Visibility.FOLLOWERS, Visibility.PUBLIC)
+# The large columns of a book, which nobody but its owner receives.
+PRIVATE_TEXT_FIELDS = ("notes", "review", "custom_fields", "past_reads", "field_timestamps")
 
 
 def get_unblocked_profiles(viewer: User | None) -> QuerySet[Profile]:
@@ -31,14 +33,9 @@ def _get_followee_ids(viewer: User) -> QuerySet:
     return Follow.objects.filter(follower=viewer, is_accepted=True).values("followee")
 
 
-def get_visible_books(viewer: User | None, *, is_follower: bool = False) -> QuerySet[UserBook]:
-    """Return the books on the profiles that `viewer` sees. A private book is on none.
-
-    `is_follower` treats `viewer` as a follower of everyone, for an owner's preview.
-    """
+def get_visible_books(viewer: User | None) -> QuerySet[UserBook]:
+    """Return the books on the profiles that `viewer` sees. A private book is on none."""
     books = UserBook.objects.filter(visibility__in=SHARED_VISIBILITIES, user__is_active=True)
-    if is_follower:
-        return books
     is_public = Q(visibility=Visibility.PUBLIC, user__profile__is_public=True)
     if viewer is None:
         return books.filter(is_public)

@@ -205,3 +205,9 @@ progress::-moz-progress-bar {
   stroke: var(--accent);
   stroke-width: 2.2;
 }
+.centered {
+  text-align: center;
+}
+h1.compact {
+  font-size: 1.125rem;
+}
