@@ -141,6 +141,68 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/blocks:
+    get:
+      operationId: blocksList
+      description: The readers whom the caller blocks.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListedReaderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/blocks/{userId}:
+    put:
+      operationId: blocksUpdate
+      description: Block a reader and end the follows in both directions.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: blocksDestroy
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/catalog:
     get:
       operationId: catalogList
@@ -164,6 +226,108 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/CatalogSearchResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/catalog/{catalogBookId}/own-review:
+    put:
+      operationId: catalogOwnReviewUpdate
+      description: Publish the caller's review, or replace it.
+      parameters:
+      - in: path
+        name: catalogBookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInputRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewText'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: catalogOwnReviewDestroy
+      parameters:
+      - in: path
+        name: catalogBookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/catalog/{catalogBookId}/ratings:
+    get:
+      operationId: catalogRatingsRetrieve
+      description: Return an entry with its community rating and the caller's review.
+      parameters:
+      - in: path
+        name: catalogBookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookRatings'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/catalog/{catalogBookId}/reviews:
+    get:
+      operationId: catalogReviewsList
+      description: The other readers' reviews of an entry, newest first.
+      parameters:
+      - in: path
+        name: catalogBookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - catalog
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookReviewList'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -926,6 +1090,205 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/feed:
+    get:
+      operationId: feedList
+      description: The updates of the readers whom the caller follows, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - feed
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedEventList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/follow-requests:
+    get:
+      operationId: followRequestsList
+      description: The readers who wait for the caller's approval.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - follow-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListedReaderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/follow-summary:
+    get:
+      operationId: followSummaryRetrieve
+      tags:
+      - follow-summary
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/followers:
+    get:
+      operationId: followersList
+      description: The caller's followers.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - followers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListedReaderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/followers/{userId}:
+    put:
+      operationId: followersUpdate
+      description: Approve a request.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - followers
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: followersDestroy
+      description: Remove a follower, or decline a request.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - followers
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/following:
+    get:
+      operationId: followingList
+      description: The readers whom the caller follows or has asked to follow.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - following
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListedReaderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/following/{userId}:
+    put:
+      operationId: followingUpdate
+      description: Follow a public profile, or ask to follow a private one.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - following
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Follow'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: followingDestroy
+      description: Unfollow, or withdraw a request.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - following
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/health:
     get:
       operationId: healthRetrieve
@@ -941,6 +1304,140 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/links:
+    get:
+      operationId: linksList
+      description: List the caller's profile, book and card links.
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ActiveLink'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/links/books/{bookId}:
+    put:
+      operationId: linksBooksUpdate
+      parameters:
+      - in: path
+        name: bookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareToken'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: linksBooksDestroy
+      parameters:
+      - in: path
+        name: bookId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/links/cards/{annotationId}:
+    put:
+      operationId: linksCardsUpdate
+      parameters:
+      - in: path
+        name: annotationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardImageRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareToken'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: linksCardsDestroy
+      parameters:
+      - in: path
+        name: annotationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/links/profile:
+    put:
+      operationId: linksProfileUpdate
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareToken'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: linksProfileDestroy
+      tags:
+      - links
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /api/v1/poll-links:
@@ -1252,6 +1749,177 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/v1/readers:
+    get:
+      operationId: readersList
+      description: The public profiles whose name holds every word of `query`, whatever
+        its accents.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      tags:
+      - readers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListedReaderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/readers/{userId}:
+    get:
+      operationId: readersRetrieve
+      parameters:
+      - in: query
+        name: audience
+        schema:
+          enum:
+          - followers
+          - public
+          type: string
+          x-spec-enum-id: e58d3a95f6b8caae
+          minLength: 1
+        description: |-
+          Whose view of the caller's own profile to return. Ignored for other profiles.
+
+          * `followers` - followers
+          * `public` - public
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - readers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReaderProfile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/readers/{userId}/books:
+    get:
+      operationId: readersBooksList
+      description: The books with one status that the caller sees on a profile.
+      parameters:
+      - in: query
+        name: audience
+        schema:
+          enum:
+          - followers
+          - public
+          type: string
+          x-spec-enum-id: e58d3a95f6b8caae
+          minLength: 1
+        description: |-
+          Whose view of the caller's own profile to return. Ignored for other profiles.
+
+          * `followers` - followers
+          * `public` - public
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          enum:
+          - want
+          - reading
+          - finished
+          type: string
+          x-spec-enum-id: 70f867674c3c69ff
+          minLength: 1
+        description: |-
+          * `want` - Want
+          * `reading` - Reading
+          * `finished` - Finished
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - readers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisibleBookList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/readers/{userId}/reviews:
+    get:
+      operationId: readersReviewsList
+      description: A reader's reviews of the books that the caller sees on their profile.
+      parameters:
+      - in: query
+        name: audience
+        schema:
+          enum:
+          - followers
+          - public
+          type: string
+          x-spec-enum-id: e58d3a95f6b8caae
+          minLength: 1
+        description: |-
+          Whose view of the caller's own profile to return. Ignored for other profiles.
+
+          * `followers` - followers
+          * `public` - public
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - readers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReaderReviewList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/v1/reports:
     post:
       operationId: reportsCreate
@@ -1269,6 +1937,72 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/shared/books/{token}:
+    get:
+      operationId: sharedBooksRetrieve
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - shared
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisibleBook'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/shared/cards/{token}:
+    get:
+      operationId: sharedCardsRetrieve
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - shared
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedCard'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/v1/shared/readers/{token}:
+    get:
+      operationId: sharedReadersRetrieve
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - shared
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReaderProfile'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/v1/sync/pull:
@@ -1402,6 +2136,33 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    ActiveLink:
+      type: object
+      properties:
+        token:
+          type: string
+        kind:
+          enum:
+          - profile
+          - book
+          - card
+          type: string
+          description: |-
+            * `profile` - profile
+            * `book` - book
+            * `card` - card
+          x-spec-enum-id: 170fd0e5844a3be5
+        targetId:
+          type: string
+          format: uuid
+          description: The id of the user, book or annotation.
+        title:
+          type: string
+      required:
+      - kind
+      - targetId
+      - title
+      - token
     AppleSignInRequest:
       type: object
       properties:
@@ -1466,6 +2227,84 @@ components:
           nullable: true
       required:
       - title
+    BookRatings:
+      type: object
+      properties:
+        catalogBook:
+          allOf:
+          - $ref: '#/components/schemas/ListedEntry'
+          nullable: true
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        distribution:
+          type: array
+          items:
+            type: integer
+          description: The counts of the ratings 1 to 5.
+        ownReview:
+          allOf:
+          - $ref: '#/components/schemas/ReviewText'
+          nullable: true
+      required:
+      - averageRating
+      - catalogBook
+      - distribution
+      - ownReview
+      - reviewCount
+    BookReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        author:
+          $ref: '#/components/schemas/Reader'
+        isProfileVisible:
+          type: boolean
+      required:
+      - author
+      - body
+      - createdAt
+      - id
+      - isProfileVisible
+      - rating
+    BookTitle:
+      type: object
+      description: Names a `UserBook` to other readers.
+      properties:
+        title:
+          type: string
+        authors:
+          type: array
+          items:
+            type: string
+        catalogBook:
+          allOf:
+          - $ref: '#/components/schemas/ListedEntry'
+          nullable: true
+      required:
+      - authors
+      - catalogBook
+      - title
+    CardImageRequest:
+      type: object
+      properties:
+        imageMediaId:
+          type: string
+          format: uuid
+      required:
+      - imageMediaId
     CatalogBook:
       type: object
       properties:
@@ -1889,6 +2728,84 @@ components:
           maxLength: 254
       required:
       - email
+    FeedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - started
+          - progress
+          - finished
+          - review
+          type: string
+          description: |-
+            * `started` - Started
+            * `progress` - Progress
+            * `finished` - Finished
+            * `review` - Review
+          x-spec-enum-id: ad983fcb2762c752
+        actor:
+          $ref: '#/components/schemas/Reader'
+        book:
+          $ref: '#/components/schemas/VisibleBook'
+        progress:
+          $ref: '#/components/schemas/VisibleProgress'
+        review:
+          allOf:
+          - $ref: '#/components/schemas/ReviewText'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actor
+      - book
+      - createdAt
+      - id
+      - kind
+      - progress
+      - review
+    Follow:
+      type: object
+      properties:
+        followState:
+          enum:
+          - none
+          - requested
+          - following
+          type: string
+          description: |-
+            * `none` - None
+            * `requested` - Requested
+            * `following` - Following
+          x-spec-enum-id: 0da9fc407ef05354
+          readOnly: true
+      required:
+      - followState
+    FollowRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          writeOnly: true
+          minLength: 1
+          description: The link token of a private profile.
+    FollowSummary:
+      type: object
+      properties:
+        followers:
+          type: integer
+        following:
+          type: integer
+        requests:
+          type: integer
+      required:
+      - followers
+      - following
+      - requests
     FollowedClubRead:
       type: object
       properties:
@@ -1942,6 +2859,82 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    ListedEntry:
+      type: object
+      description: A catalog entry, or null for an unlisted one.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        authors:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        isbn:
+          type: string
+          readOnly: true
+          nullable: true
+        pageCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        chapterCount:
+          type: integer
+          readOnly: true
+          nullable: true
+        genre:
+          type: string
+          readOnly: true
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - authors
+      - chapterCount
+      - coverMediaId
+      - genre
+      - id
+      - isbn
+      - pageCount
+      - title
+    ListedReader:
+      type: object
+      description: Needs `follow_states`, the caller's state by user id, in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        followState:
+          enum:
+          - none
+          - requested
+          - following
+          type: string
+          description: |-
+            * `none` - None
+            * `requested` - Requested
+            * `following` - Following
+          x-spec-enum-id: 0da9fc407ef05354
+          readOnly: true
+      required:
+      - avatarMediaId
+      - displayName
+      - followState
+      - id
     MagicLink:
       type: object
       properties:
@@ -2059,6 +3052,19 @@ components:
       - email
       - isPublic
       - userId
+    PaginatedBookReviewList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookReview'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedClubBanList:
       type: object
       required:
@@ -2098,6 +3104,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedFeedEventList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedEvent'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedListedReaderList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListedReader'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedPollList:
       type: object
       required:
@@ -2108,6 +3140,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Poll'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedReaderReviewList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReaderReview'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedVisibleBookList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisibleBook'
         nextCursor:
           type: string
           nullable: true
@@ -2249,6 +3307,78 @@ components:
       - avatarMediaId
       - displayName
       - id
+    ReaderCounts:
+      type: object
+      properties:
+        followers:
+          type: integer
+        following:
+          type: integer
+        want:
+          type: integer
+        reading:
+          type: integer
+        finished:
+          type: integer
+      required:
+      - finished
+      - followers
+      - following
+      - reading
+      - want
+    ReaderProfile:
+      type: object
+      properties:
+        reader:
+          $ref: '#/components/schemas/Reader'
+        isPublic:
+          type: boolean
+        followState:
+          enum:
+          - none
+          - requested
+          - following
+          type: string
+          description: |-
+            * `none` - None
+            * `requested` - Requested
+            * `following` - Following
+          x-spec-enum-id: 0da9fc407ef05354
+        isFollower:
+          type: boolean
+          description: Whether the reader follows the caller.
+        counts:
+          allOf:
+          - $ref: '#/components/schemas/ReaderCounts'
+          nullable: true
+          description: Null when the caller sees only the name and avatar.
+      required:
+      - counts
+      - followState
+      - isFollower
+      - isPublic
+      - reader
+    ReaderReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        catalogBook:
+          $ref: '#/components/schemas/CatalogBook'
+      required:
+      - body
+      - catalogBook
+      - createdAt
+      - id
+      - rating
     ReportRequest:
       type: object
       properties:
@@ -2281,6 +3411,37 @@ components:
       - reason
       - targetId
       - targetType
+    ReviewInputRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        body:
+          type: string
+          maxLength: 20000
+      required:
+      - body
+      - rating
+    ReviewText:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - id
+      - rating
     ScheduledClubEvent:
       type: object
       properties:
@@ -2305,6 +3466,24 @@ components:
       - id
       - startsAt
       - title
+    ShareToken:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    SharedCard:
+      type: object
+      properties:
+        book:
+          $ref: '#/components/schemas/BookTitle'
+        imageMediaId:
+          type: string
+          format: uuid
+      required:
+      - book
+      - imageMediaId
     SyncAlertOverride:
       type: object
       properties:
@@ -3217,6 +4396,73 @@ components:
       - mode
       - startDate
       - startValue
+      - total
+      - unit
+    VisibleBook:
+      type: object
+      description: Everything that another reader or a link can show of a `UserBook`.
+      properties:
+        title:
+          type: string
+        authors:
+          type: array
+          items:
+            type: string
+        catalogBook:
+          allOf:
+          - $ref: '#/components/schemas/ListedEntry'
+          nullable: true
+        coverMediaId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - want
+          - reading
+          - finished
+          type: string
+          description: |-
+            * `want` - Want
+            * `reading` - Reading
+            * `finished` - Finished
+          x-spec-enum-id: 70f867674c3c69ff
+        isPaused:
+          type: boolean
+        isAbandoned:
+          type: boolean
+        progress:
+          $ref: '#/components/schemas/VisibleProgress'
+      required:
+      - authors
+      - catalogBook
+      - coverMediaId
+      - isAbandoned
+      - isPaused
+      - progress
+      - status
+      - title
+    VisibleProgress:
+      type: object
+      properties:
+        unit:
+          enum:
+          - pages
+          - chapters
+          - percent
+          type: string
+          description: |-
+            * `pages` - Pages
+            * `chapters` - Chapters
+            * `percent` - Percent
+          x-spec-enum-id: 443b2962b11ab899
+        total:
+          type: integer
+          nullable: true
+        current:
+          type: integer
+      required:
+      - current
       - total
       - unit
     Error:
