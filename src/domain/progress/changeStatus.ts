@@ -79,3 +79,17 @@ export function readAgain(bookId: string): BuildChanges {
     return [...removePlan(bookId)(data, context), putRecord('book', restarted)];
   };
 }
+
+export function finishBook(bookId: string, rating: number | null): BuildChanges {
+  return (data, context) => {
+    const records = getBookRecords(data, bookId);
+    return records
+      ? buildStatusChanges({ ...records, book: { ...records.book, rating } }, 'finished', context)
+      : [];
+  };
+}
+
+/** Whether the total is reached while the book is not marked finished. */
+export function isAwaitingFinish({ status, progress }: Book): boolean {
+  return status !== 'finished' && progress.current === progress.total;
+}

@@ -1,3 +1,6 @@
+import { PlanEditorScreen } from '@/screens/planning/PlanEditorScreen';
+import { ProgressHistoryScreen } from '@/screens/planning/ProgressHistoryScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface PlanningParams {
@@ -5,4 +8,7 @@ export interface PlanningParams {
   ProgressHistory: { bookId: string };
 }
 
-export const planningRoutes: RouteTable<PlanningParams> = {};
+export const planningRoutes: RouteTable<PlanningParams> = {
+  PlanEditor: { component: PlanEditorScreen, path: 'books/:bookId/plan' },
+  ProgressHistory: { component: ProgressHistoryScreen, path: 'books/:bookId/history' },
+};

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, ProgressBar, Row, Text } from '@/components';
+import type { BookRecords } from '@/domain/planning/replan';
+import type { PlanStatus } from '@/domain/planning/status';
+import { hasLoggedReading } from '@/domain/progress/logs';
+import type { Book } from '@/domain/records';
+import { useFormat } from '@/i18n/format';
+
+import { PlanStatusBadge } from '../PlanStatusBadge';
+import { usePlanText } from '../usePlanText';
+import { ProgressChart } from './ProgressChart';
+
+/** The chart's text summary. */
+function useSummary({ progress }: Book, status: PlanStatus | null): string {
+  const { t } = useTranslation('planning', { keyPrefix: 'tab.summaries' });
+  const format = useFormat();
+  const { formatDay } = usePlanText();
+  const { unit, current } = progress;
+  const remaining = (progress.total ?? current) - current;
+
+  if (remaining <= 0) {
+    return t('complete');
+  }
+  if (!status) {
+    return t('unplanned', { amount: format.formatAmount(remaining, unit) });
+  }
+  const { state, schedule, todayMilestone, nextMilestone } = status;
+  const date = formatDay(nextMilestone?.date ?? schedule.endDate);
+  if (state === 'behind') {
+    return t(state, { amount: format.formatAmount(status.behindAmount, unit) });
+  }
+  if (state !== 'onTrack') {
+    return t(state, { date, count: status.aheadDayCount });
+  }
+  if (todayMilestone && todayMilestone.targetValue > current) {
+    return t('today', { amount: format.formatAmount(todayMilestone.targetValue - current, unit) });
+  }
+  return t(todayMilestone ? 'todayDone' : 'restDay', { date });
+}
+
+interface ProgressCardProps {
+  records: BookRecords;
+  status: PlanStatus | null;
+}
+
+export function ProgressCard({ records, status }: ProgressCardProps): ReactNode {
+  const { t } = useTranslation('planning');
+  const format = useFormat();
+  const { book, logs } = records;
+  const summary = useSummary(book, status);
+  const { unit, total, current } = book.progress;
+  if (total === null) {
+    return null;
+  }
+  const isPercent = unit === 'percent';
+
+  return (
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="title">
+          {isPercent ? format.formatAmount(current, unit) : format.formatNumber(current)}{' '}
+          <Text variant="small" color="textMuted" style={styles.total}>
+            {isPercent
+              ? t('tab.percentRead')
+              : t('tab.ofTotal', { amount: format.formatAmount(total, unit) })}
+          </Text>
+        </Text>
+        <PlanStatusBadge book={book} />
+      </Row>
+      {status || hasLoggedReading(book, logs) ? (
+        <ProgressChart records={records} total={total} summary={summary} />
+      ) : (
+        <ProgressBar fraction={current / total} label={t('tab.progressLabel')} />
+      )}
+      {book.status !== 'finished' && (
+        <Text variant="small" color="textMuted">
+          {summary}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+// Nested text inherits the tight letter spacing of the title.
+const styles = StyleSheet.create({ total: { letterSpacing: 0 } });
