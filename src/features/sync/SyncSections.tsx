@@ -1,0 +1,154 @@
+/** The sections of the sync screen. Each is absent while it has nothing to report. */
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Banner, Button, Row, Section, StatTile, Text, useToast } from '@/components';
+import { useFormat } from '@/i18n/format';
+import { useAccount, useLibrary } from '@/runtime/hooks';
+import type { StoredRecord } from '@/state/library/storedRecord';
+
+import { describeRecords, describeRejection } from './describeRecords';
+import { RecordGroupList } from './RecordGroupList';
+import { useSyncAction } from './useSyncAction';
+
+function usePendingRecords({ isRejected }: { isRejected: boolean }): StoredRecord[] {
+  const records = useStore(useAccount().sync.status, (status) => status.pendingRecords);
+  return useMemo(
+    () =>
+      records.filter(({ rejection, deletedAt }) => Boolean(rejection && !deletedAt) === isRejected),
+    [isRejected, records],
+  );
+}
+
+export function PendingSection(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { formatNumber } = useFormat();
+  const records = usePendingRecords({ isRejected: false });
+  const count = records.length;
+  return (
+    count > 0 && (
+      <Section
+        title={t('pending.title')}
+        action={{ label: t('pending.count', { count, value: formatNumber(count) }) }}
+      >
+        <RecordGroupList
+          records={records}
+          describeGroup={(group) =>
+            group.isBookRemoved ? t('pending.removed') : describeRecords(t, group.records)
+          }
+        />
+      </Section>
+    )
+  );
+}
+
+export function RejectedSection(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { t: translateCommon } = useTranslation();
+  const records = usePendingRecords({ isRejected: true });
+  const retryAction = useSyncAction(useAccount().sync.retryRejected);
+  return (
+    records.length > 0 && (
+      <Section title={t('rejected.title')}>
+        <RecordGroupList
+          records={records}
+          describeGroup={(group) => describeRejection(t, group.records)}
+        />
+        <Text variant="small" color="textMuted">
+          {t('rejected.hint')}
+        </Text>
+        <Button variant="tonal" label={translateCommon('actions.retry')} {...retryAction} />
+      </Section>
+    )
+  );
+}
+
+export function RecoveredSection(): ReactNode {
+  const { t } = useTranslation(['sync', 'common']);
+  const showToast = useToast();
+  const { sync } = useAccount();
+  const records = useStore(sync.status, (status) => status.recoveredRecords);
+  const dismissNotice = () =>
+    sync
+      .dismissRecovered()
+      .catch(() => showToast({ message: t('common:errors.saveFailed'), isError: true }));
+  return (
+    records.length > 0 && (
+      <Section
+        title={t('recovered.title')}
+        action={{ label: t('recovered.dismiss'), onPress: dismissNotice }}
+      >
+        <RecordGroupList
+          records={records}
+          describeGroup={(group) =>
+            t(group.records[0]?.type === 'book' ? 'recovered.book' : 'recovered.annotation')
+          }
+        />
+        <Text variant="small" color="textMuted">
+          {t('recovered.hint')}
+        </Text>
+      </Section>
+    )
+  );
+}
+
+export function UnreadableNotice(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { sync } = useAccount();
+  const count = useStore(sync.status, (status) => status.unreadableCount);
+  const { onPress } = useSyncAction(sync.downloadAgain);
+  return (
+    count > 0 && (
+      <Banner
+        tone="warning"
+        icon={FileWarning}
+        title={t('unreadable.title', { count })}
+        message={t('unreadable.message')}
+        action={{ label: t('unreadable.action'), onPress }}
+      />
+    )
+  );
+}
+
+export function RejectedFilesNotice(): ReactNode {
+  const { t } = useTranslation('sync');
+  const count = useStore(useAccount().media.rejectedIds, (ids) => ids.length);
+  return (
+    count > 0 && (
+      <Banner
+        tone="warning"
+        icon={ImageOff}
+        title={t('files.title', { count })}
+        message={t('files.message')}
+      />
+    )
+  );
+}
+
+export function LibraryCountsSection(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { formatNumber } = useFormat();
+  const counts = {
+    books: useLibrary((data) => data.books.size),
+    plans: useLibrary((data) => [...data.plans.values()].filter((plan) => plan.schedule).length),
+    annotations: useLibrary((data) => data.annotations.size),
+  };
+  return (
+    counts.books > 0 && (
+      <Section title={t('library.title')}>
+        <Row gap="sm" align="stretch">
+          {(['books', 'plans', 'annotations'] as const).map((name) => (
+            <StatTile
+              key={name}
+              value={formatNumber(counts[name])}
+              label={t(`library.${name}`, { count: counts[name] })}
+            />
+          ))}
+        </Row>
+      </Section>
+    )
+  );
+}
