@@ -56,16 +56,16 @@ def process_file(content: bytes, purpose: str) -> ProcessedFile:
 
 def _decode_image(content: bytes, max_edge_length: int) -> Image.Image:
     """Return the upright pixels on a new white image, which carries no metadata."""
-    pixel_limit_error = _create_limit_error(f"The image exceeds {MAX_IMAGE_PIXELS} pixels.")
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_IMAGE_FORMATS) as source:
             if source.width * source.height > MAX_IMAGE_PIXELS:
-                raise pixel_limit_error
+                raise Image.DecompressionBombError
             source.thumbnail((max_edge_length, max_edge_length))
             pixels = ImageOps.exif_transpose(source).convert("RGBA")
     except Image.DecompressionBombError as error:
-        raise pixel_limit_error from error
-    except (OSError, SyntaxError, ValueError) as error:
+        raise _create_limit_error(f"The image exceeds {MAX_IMAGE_PIXELS} pixels.") from error
+    except Exception as error:
+        # Pillow's parsers raise many built-in exception types for a corrupt file.
         raise ApiError("invalid_file", "The file is not a JPEG, PNG, WebP or GIF image.") from error
     image = Image.new("RGB", pixels.size, "white")
     image.paste(pixels, mask=pixels)
