@@ -17,7 +17,7 @@ export type FakeServices = FakeCoreServices &
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   const core = createFakeCoreServices(overrides);
   return {
-    ...createFakeSignInServices(core),
+    ...createFakeSignInServices(),
     ...createFakeCaptureServices(core),
     ...createFakeAlertServices(core),
     ...createFakeRealtimeServices(),

@@ -5,6 +5,7 @@ from django.db import transaction
 from accounts.models import MagicLink, User
 from accounts.providers.apple import revoke_refresh_token
 from catalog.services import delete_unused_entries, release_entries
+from clubs.services import hand_over_clubs
 from sync.versions import lock_counter
 
 
@@ -19,6 +20,7 @@ def delete_account(user: User) -> None:
         )
     if user.email:
         MagicLink.objects.filter(email=user.email).delete()
+    hand_over_clubs(user)
     entry_ids = release_entries(user)
     user.delete()
     delete_unused_entries(entry_ids)

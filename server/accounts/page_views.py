@@ -13,6 +13,7 @@ from accounts.deletion import delete_account
 from accounts.magic_links import consume_magic_link, get_magic_link, send_magic_link
 from accounts.models import MagicLink, User
 from accounts.serializers import EmailAddressSerializer
+from clubs.services import list_clubs_at_risk
 from core.errors import ApiError
 from pages.rendering import CONTENT_SECURITY_POLICY, render_page
 
@@ -62,6 +63,7 @@ def confirm_deletion(request: HttpRequest, token: str) -> HttpResponse:
     if user is None:
         return _render_deletion_step(request, "unknown", context)
     if request.method != "POST":
+        context["clubs"] = list_clubs_at_risk(user).order_by("name")
         return _render_deletion_step(request, "confirm", context)
     try:
         with transaction.atomic():

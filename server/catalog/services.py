@@ -48,7 +48,7 @@ def find_or_create_entry(user: User, edition: dict[str, Any]) -> CatalogBook:
 
 
 @transaction.atomic
-def list_entry(catalog_book: CatalogBook, user: User | None = None) -> None:
+def list_entry(catalog_book: CatalogBook, user: User) -> None:
     """List an unlisted entry, described by the copy of `user` instead of its first importer's."""
     if catalog_book.is_listed:
         return
@@ -99,8 +99,8 @@ def _describe_book(user: User, book: UserBook) -> CatalogBook:
     return _build_candidate(user, edition, is_listed=False)
 
 
-def _build_candidate(user: User | None, edition: dict[str, Any], *, is_listed: bool) -> CatalogBook:
-    candidate = CatalogBook(**edition, is_listed=is_listed, created_by_id=user.id if user else None)
+def _build_candidate(user: User, edition: dict[str, Any], *, is_listed: bool) -> CatalogBook:
+    candidate = CatalogBook(**edition, is_listed=is_listed, created_by_id=user.id)
     candidate.match_key = candidate.build_match_key()
     return candidate
 

@@ -41,7 +41,7 @@ export function createBrowserServices(): FakeServices {
   });
   return createFakeServices({
     ...core,
-    ...createBrowserSignInServices(core),
+    ...createBrowserSignInServices(),
     ...createBrowserCaptureServices(core),
     ...createBrowserRealtimeServices(core),
   });

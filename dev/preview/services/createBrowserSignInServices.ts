@@ -1,6 +1,18 @@
-import type { FakeSignInServices } from '../../fakes/createFakeSignInServices';
-import type { FakeCoreServices } from '../../fakes/createFakeCoreServices';
+import axios from 'axios';
 
-export const createBrowserSignInServices: (
-  core: FakeCoreServices,
-) => Partial<FakeSignInServices> = () => ({});
+import type { AppleCredential } from '@/platform/signIn';
+
+import {
+  createFakeSocialSignIn,
+  type FakeSignInServices,
+} from '../../fakes/createFakeSignInServices';
+
+/** Gets signed tokens from the local identity provider, which the real server then verifies. */
+export function createBrowserSignInServices(): FakeSignInServices {
+  return {
+    socialSignIn: createFakeSocialSignIn(async (provider, account) => {
+      const params = { provider, ...account };
+      return (await axios.get<AppleCredential>('/dev/identity/authorize', { params })).data;
+    }),
+  };
+}

@@ -1,3 +1,6 @@
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface AccountParams {
@@ -5,4 +8,7 @@ export interface AccountParams {
   DeleteAccount: undefined;
 }
 
-export const accountRoutes: RouteTable<AccountParams> = {};
+export const accountRoutes: RouteTable<AccountParams> = {
+  EditProfile: { component: EditProfileScreen, path: 'profile/edit' },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
+};

@@ -1,3 +1,7 @@
+import { AddBookScreen } from '@/screens/catalog/AddBookScreen';
+import { EditBookScreen } from '@/screens/catalog/EditBookScreen';
+import { ManualBookScreen } from '@/screens/catalog/ManualBookScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface CatalogParams {
@@ -6,4 +10,8 @@ export interface CatalogParams {
   EditBook: { bookId: string };
 }
 
-export const catalogRoutes: RouteTable<CatalogParams> = {};
+export const catalogRoutes: RouteTable<CatalogParams> = {
+  AddBook: { component: AddBookScreen, path: 'add-book' },
+  ManualBook: { component: ManualBookScreen, path: 'add-book/manual' },
+  EditBook: { component: EditBookScreen, path: 'books/:bookId/edit' },
+};

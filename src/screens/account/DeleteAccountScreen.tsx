@@ -1,0 +1,72 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BackHeader,
+  Banner,
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SkeletonList,
+} from '@/components';
+import { ClubsAtRisk } from '@/features/account/ClubsAtRisk';
+import { DeletionSummary } from '@/features/account/DeletionSummary';
+import { useClubsAtRisk, useDeleteAccount } from '@/features/account/useAccountDeletion';
+import { useErrorMessage } from '@/features/common/useErrorMessage';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const clubs = useClubsAtRisk();
+  const deletion = useDeleteAccount();
+
+  return (
+    <Screen
+      header={<BackHeader title={t('deletion.title')} />}
+      footer={
+        <Button
+          variant="destructive"
+          label={t('deletion.action')}
+          disabled={!clubs.isSuccess}
+          isPending={deletion.isPending}
+          onPress={() => deletion.mutate(clubs.data ?? [])}
+        />
+      }
+    >
+      <ScrollContent>
+        {clubs.isError && (
+          <Banner
+            tone="warning"
+            icon={CloudOff}
+            message={getErrorMessage(clubs.error)}
+            action={{ label: t('common:actions.retry'), onPress: () => void clubs.refetch() }}
+          />
+        )}
+        <Banner
+          tone="error"
+          icon={TriangleAlert}
+          title={t('deletion.headline')}
+          message={t('deletion.message')}
+        />
+        <DeletionSummary />
+        {clubs.isPending && <SkeletonList leading="avatar" rowCount={1} />}
+        {clubs.isSuccess && <ClubsAtRisk clubs={clubs.data} />}
+        <ListGroup>
+          <ListRow
+            icon={Download}
+            tone="info"
+            title={t('deletion.export')}
+            subtitle={t('deletion.exportHint')}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </ListGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
