@@ -10,6 +10,7 @@ export const MAX_CUSTOM_FIELD_COUNT = 50;
 export const MAX_CUSTOM_FIELD_NAME_LENGTH = 100;
 export const MAX_CUSTOM_FIELD_VALUE_LENGTH = 1_000;
 export const MAX_PLAN_YEARS = 5;
+export const MAX_YEARLY_GOAL = 1_000;
 export const MAX_IMPORT_BYTES = 50 * MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const MAX_HIGHLIGHT_COUNT = 100_000;

@@ -16,6 +16,7 @@ const DATE_STYLES = {
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
+  narrowMonth: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

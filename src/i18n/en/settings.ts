@@ -5,7 +5,7 @@ export default {
     addName: 'Add your name',
     streak: 'Day streak',
     finishedIn: 'Read in {{year}}',
-    pagesThisMonth: 'Pages, 30 days',
+    pagesThisMonth: '30-day pages',
     stats: 'Your stats',
     annotations: 'All annotations',
     roulette: 'Book roulette',
@@ -17,7 +17,6 @@ export default {
     title: 'Reminders and widgets',
     alerts: 'Alerts and quote time',
     widgets: 'Widgets',
-    off: 'Off',
     rotation: 'Quote source and pace',
   },
   privacy: {

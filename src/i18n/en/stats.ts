@@ -1,1 +1,66 @@
-export default {} as const;
+export default {
+  title: 'Your stats',
+  periods: { days: '{{value}} days', all: 'All time' },
+  tiles: {
+    pages: 'Pages',
+    perDay: 'A day',
+    finished: 'Finished',
+    rating: 'Average rating',
+    booksPages: 'Pages in them',
+    unknown: '–',
+  },
+  pagesPerDay: {
+    title: 'Pages per day',
+    summary: '{{pages}} in the last {{dayCount}} days. Best day: {{best}}.',
+    readout: '{{date}} · {{pages}}',
+    best: 'Best day {{value}}',
+    empty: 'Log some reading and your days fill in here.',
+    uncounted_one: '{{count}} book has no page count, so its progress isn’t counted in pages.',
+    uncounted_other:
+      '{{count}} books have no page count, so their progress isn’t counted in pages.',
+  },
+  finishes: {
+    perMonth: 'Books finished per month',
+    perYear: 'Books finished per year',
+    summary: '{{period}}: {{books}}',
+    undated_one: '{{value}} finished book has no finish date, so it isn’t in this chart.',
+    undated_other: '{{value}} finished books have no finish date, so they aren’t in this chart.',
+    unknownLength_one: '{{value}} finished book has no page count.',
+    unknownLength_other: '{{value}} finished books have no page count.',
+  },
+  books_one: '{{value}} book',
+  books_other: '{{value}} books',
+  genres: {
+    title: 'Top genres',
+    unknown_one: 'The genre of {{value}} book is unknown.',
+    unknown_other: 'The genre of {{value}} books is unknown.',
+  },
+  authors: {
+    title: 'Top authors',
+    unknown_one: 'The author of {{value}} book is unknown.',
+    unknown_other: 'The author of {{value}} books is unknown.',
+  },
+  heatmap: {
+    title: 'Your year',
+    summary_one: 'You read or finished a book on {{count}} day in the past year.',
+    summary_other: 'You read or finished a book on {{count}} days in the past year.',
+  },
+  streak: { current: 'Current streak', longest: 'Longest streak' },
+  milestonesMet: 'Milestones met',
+  goal: {
+    title: '{{year}} goal',
+    progress: '{{finished}} of {{books}}',
+    remaining: '{{books}} to go this year',
+    reached: 'Goal reached. Well read!',
+    set: 'Set a yearly goal',
+    hint: 'Optional, and only you see it',
+    label: 'Books a year',
+    invalid: 'Enter a whole number from 1 to {{limit}}.',
+    remove: 'Remove goal',
+  },
+  empty: {
+    title: 'No reading to count yet',
+    message: 'Log a few pages or import the books you’ve finished, and this page fills up.',
+    action: 'Import a library',
+  },
+} as const;

@@ -3,6 +3,7 @@ import { BookTextScreen } from '@/screens/library/BookTextScreen';
 import { RouletteScreen } from '@/screens/library/RouletteScreen';
 import { LicencesScreen } from '@/screens/settings/LicencesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { StatsScreen } from '@/screens/settings/StatsScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -19,6 +20,7 @@ export const libraryRoutes: RouteTable<LibraryParams> = {
   Book: { component: BookScreen, path: 'books/:bookId' },
   BookText: { component: BookTextScreen, path: 'books/:bookId/text/:field' },
   Roulette: { component: RouletteScreen, path: 'roulette' },
+  Stats: { component: StatsScreen, path: 'stats' },
   Settings: { component: SettingsScreen, path: 'settings' },
   Licences: { component: LicencesScreen, path: 'licences' },
 };
