@@ -11,7 +11,10 @@ export interface DuplicateIndex<Item> {
   add(book: BookIdentity, item: Item): void;
   /** Matches by ISBN, then by title and first author unless the two series differ. */
   find(book: BookIdentity): Item | undefined;
+  findByIsbn(isbn: string | null): Item | undefined;
 }
+
+type SeriesHolder = Pick<BookIdentity, 'series'>;
 
 const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 /** Separates the digits of `#1.5` and `#1-3`, so that neither equals `#15` or `#13`. */
@@ -22,17 +25,23 @@ function getTitleKey({ title, authors }: BookIdentity): string {
   return `${title}\0${authors[0] ?? ''}`.replace(IRREGULAR_SPACES, ' ').toLowerCase();
 }
 
-function getSeriesKey({ series }: BookIdentity): string {
+function getSeriesKey({ series }: SeriesHolder): string {
   return series
     ? series.toLowerCase().replace(NUMBER_SEPARATOR, '$1\0').replace(SPACES_AND_PUNCTUATION, '')
     : '';
 }
 
+export function hasConflictingSeries(left: SeriesHolder, right: SeriesHolder): boolean {
+  return Boolean(left.series && right.series) && getSeriesKey(left) !== getSeriesKey(right);
+}
+
 export function createDuplicateIndex<Item>(): DuplicateIndex<Item> {
   const itemsByIsbn = new Map<string, Item>();
   const itemsByTitle = new Map<string, Map<string, Item>>();
+  const findByIsbn = (isbn: string | null) => (isbn === null ? undefined : itemsByIsbn.get(isbn));
 
   return {
+    findByIsbn,
     add(book, item) {
       if (book.isbn !== null && !itemsByIsbn.has(book.isbn)) {
         itemsByIsbn.set(book.isbn, item);
@@ -45,7 +54,7 @@ export function createDuplicateIndex<Item>(): DuplicateIndex<Item> {
       }
     },
     find(book) {
-      const isbnMatch = book.isbn === null ? undefined : itemsByIsbn.get(book.isbn);
+      const isbnMatch = findByIsbn(book.isbn);
       const itemsBySeries = isbnMatch === undefined && itemsByTitle.get(getTitleKey(book));
       if (!itemsBySeries) {
         return isbnMatch;
