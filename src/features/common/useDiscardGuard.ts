@@ -5,25 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components';
 
 /** Asks before leaving a screen with unsaved input. Call `allowLeaving` after a save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving(): void } {
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+): { allowLeaving(): void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const isConfirmed =
-      isLeavingAllowed.current ||
-      (await confirm({
+    if (!isLeavingAllowed.current) {
+      const isConfirmed = await confirm({
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),
         cancelLabel: t('discard.cancel'),
         isDestructive: true,
-      }));
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      onDiscard?.();
     }
+    navigation.dispatch(data.action);
   });
 
   return { allowLeaving: () => void (isLeavingAllowed.current = true) };
