@@ -1,3 +1,6 @@
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
+import { WidgetSettingsScreen } from '@/screens/alerts/WidgetSettingsScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface AlertsParams {
@@ -5,4 +8,7 @@ export interface AlertsParams {
   WidgetSettings: undefined;
 }
 
-export const alertsRoutes: RouteTable<AlertsParams> = {};
+export const alertsRoutes: RouteTable<AlertsParams> = {
+  Alerts: { component: AlertsScreen, path: 'alerts' },
+  WidgetSettings: { component: WidgetSettingsScreen, path: 'widgets' },
+};

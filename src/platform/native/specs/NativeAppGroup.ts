@@ -2,8 +2,8 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 /** The iOS App Group container, which the app shares with its widget and share extensions. */
 export interface Spec extends TurboModule {
-  /** Replaces the snapshot file, or deletes it for null, and reloads the widgets' timelines. */
-  writeWidgetSnapshot(json: string | null): Promise<void>;
+  /** Replaces the snapshot file and reloads the widgets' timelines. */
+  writeWidgetSnapshot(json: string): Promise<void>;
   /** Returns the texts that the share extension has queued, oldest first, and empties the queue. */
   takeSharedTexts(): Promise<string[]>;
 }
