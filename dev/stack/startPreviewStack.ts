@@ -20,7 +20,8 @@ export async function startPreviewStack(): Promise<PreviewStack> {
   const configuration = createViteConfiguration(port, backend);
   try {
     await build(configuration);
-    const server = await preview(configuration);
+    // Closing a page resets its proxied socket, which Vite would log as an error.
+    const server = await preview({ ...configuration, logLevel: 'silent' });
     return {
       origin,
       backend,

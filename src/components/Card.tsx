@@ -57,7 +57,7 @@ export function StatTile({ value, label }: { value: string; label: string }): Re
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="gridLabel" color="textMuted">
+      <Text variant="gridSmall" color="textMuted">
         {label}
       </Text>
     </View>

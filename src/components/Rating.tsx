@@ -12,13 +12,13 @@ const STARS = [1, 2, 3, 4, 5];
 
 function PartialStar({ fraction, size }: { fraction: number; size: number }): ReactNode {
   const { colors } = useTheme();
-  const outline = fraction > 0 ? colors.warning : colors.textMuted;
+  const outline = fraction > 0 ? colors.star : colors.textMuted;
   return (
     <View>
       <Star size={size} color={outline} strokeWidth={1.5} />
       <View style={[styles.fill, { width: size * Math.min(1, Math.max(0, fraction)) }]}>
         <View style={{ width: size }}>
-          <Star size={size} color={colors.warning} fill={colors.warning} strokeWidth={1.5} />
+          <Star size={size} color={colors.star} fill={colors.star} strokeWidth={1.5} />
         </View>
       </View>
     </View>

@@ -22,6 +22,7 @@ export const typography = {
   label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   /** For labels in a fixed grid: tabs, chart axes, calendar days. They barely scale. */
   gridLabel: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19 },
+  gridSmall: { fontFamily: fonts.regular, fontSize: 12.5, lineHeight: 17 },
   gridCaption: { fontFamily: fonts.medium, fontSize: 10.5, lineHeight: 14 },
   caption: {
     fontFamily: fonts.mono,
@@ -41,6 +42,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.5,
   caption: 1.5,
   gridLabel: 1.25,
+  gridSmall: 1.2,
   gridCaption: 1.15,
 };
 

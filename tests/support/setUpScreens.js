@@ -9,3 +9,11 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// The whole app runs on real timers, so toasts, sync and navigation update it outside `act`.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act(')) {
+    logError(message, ...details);
+  }
+};

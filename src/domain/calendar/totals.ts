@@ -1,9 +1,19 @@
-import type { Book, ProgressUnit } from '../records';
+import type { Book, CalendarDate, ProgressUnit } from '../records';
 import type { MilestoneItem } from './items';
 
 export interface Total {
   amount: number;
   unit: ProgressUnit;
+}
+
+/** What is left to read for a due milestone. Today's includes any backlog; a later one does not. */
+export function getDueAmount(
+  { book, milestone, date }: MilestoneItem,
+  today: CalendarDate,
+): number {
+  const { current } = book.progress;
+  const startValue = date === today ? current : Math.max(current, milestone.startValue);
+  return milestone.state === 'due' ? milestone.targetValue - startValue : 0;
 }
 
 function convertToPages(amount: number, { book, milestone }: MilestoneItem): number {

@@ -1,5 +1,5 @@
 import { getClubDay, listMilestoneItems, type MilestoneItem } from '../calendar/items';
-import { sumMilestones, type Total } from '../calendar/totals';
+import { getDueAmount, sumMilestones, type Total } from '../calendar/totals';
 import { addDays } from '../dates';
 import { sortBooks } from '../library/sort';
 import { convertLogValue, listEffectiveLogs } from '../progress/logs';
@@ -20,15 +20,13 @@ export type DaySummary =
 export interface HomeData {
   summary: DaySummary;
   milestones: MilestoneItem[];
+  /** The milestones of the next reading day, when nothing is due today. */
+  nextMilestones: MilestoneItem[];
   /** Most recently read first, paused ones last. */
   booksInProgress: Book[];
   /** Today's and the coming week's, in order. */
   clubDates: ClubDate[];
   streak: number;
-}
-
-export function getRemainingAmount({ book, milestone }: MilestoneItem): number {
-  return milestone.state === 'done' ? 0 : milestone.targetValue - book.progress.current;
 }
 
 /** The net progress since yesterday, in the unit of the milestone. */
@@ -44,7 +42,7 @@ function getAmountRead({ book, milestone, date }: MilestoneItem, data: HomeInput
 }
 
 function summarizeMilestones(items: MilestoneItem[], data: HomeInput): DaySummary {
-  const remaining = sumMilestones(items, getRemainingAmount);
+  const remaining = sumMilestones(items, (item) => getDueAmount(item, item.date));
   const read = sumMilestones(items, (item) => getAmountRead(item, data));
   const doneCount = items.filter(({ milestone }) => milestone.state === 'done').length;
   if (doneCount === items.length) {
@@ -82,10 +80,16 @@ export function selectHomeData(data: HomeInput, today: CalendarDate): HomeData {
   const milestones = items.filter(({ date }) => date === today);
   const lastClubDay = addDays(today, CLUB_DAY_COUNT);
 
+  const summary =
+    milestones.length > 0 ? summarizeMilestones(milestones, data) : summarizeFreeDay(items);
+  const nextDate = 'next' in summary ? summary.next.date : null;
+
   return {
-    summary:
-      milestones.length > 0 ? summarizeMilestones(milestones, data) : summarizeFreeDay(items),
+    summary,
     milestones,
+    nextMilestones: items.filter(
+      ({ date, milestone }) => date === nextDate && milestone.state === 'due',
+    ),
     booksInProgress: sortBooks(reading, 'recent', data.logsByBookId).sort(
       (left, right) => Number(left.isPaused) - Number(right.isPaused),
     ),

@@ -37,20 +37,20 @@ export function filterCandidates(
   );
 }
 
-/** `random` returns a number in [0, 1). Every candidate is equally likely. */
-export function pickCandidate<Item>(candidates: readonly Item[], random: () => number): Item {
-  return candidates[Math.floor(random() * candidates.length)]!;
-}
-
 /**
  * Returns the covers that pass during one spin: `visible`, which are on screen when it starts,
- * then random candidates up to `length`. The reel stays short however long the list is.
+ * then the candidates in order from a random one. So every later position is equally likely to
+ * hold each candidate, and the reel stays short however long the list is.
  */
 export function buildReel<Item>(
   visible: readonly Item[],
   candidates: readonly Item[],
   length: number,
-  random: () => number,
+  randomFraction: number,
 ): Item[] {
-  return Array.from({ length }, (_, index) => visible[index] ?? pickCandidate(candidates, random));
+  const offset = Math.floor(randomFraction * candidates.length);
+  return Array.from(
+    { length },
+    (_, index) => visible[index] ?? candidates[(offset + index) % candidates.length]!,
+  );
 }

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { Badge, Column, getCoverDesign, Row, Text, Touchable } from '@/components';
+import {
+  Badge,
+  Column,
+  type CoverSubject,
+  getCoverDesign,
+  Row,
+  Text,
+  Touchable,
+} from '@/components';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
 import { StatusBadge } from '@/features/common/BookRow';
@@ -14,7 +22,7 @@ import { sizes, useTheme } from '@/theme';
 const BACKDROP_HEIGHT = 320;
 
 /** Tints the top of the screen with the colour of the generated cover. */
-export function BookBackdrop({ book }: { book: Book }): ReactNode {
+export function BookBackdrop({ book }: { book: CoverSubject }): ReactNode {
   const { scheme } = useTheme();
   const gradientId = useId();
   const color = getCoverDesign(book).palette.background;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, IconButton, IconTile, ListRow } from '@/components';
 import type { CalendarItem, MilestoneItem } from '@/domain/calendar/items';
-import { getRemainingAmount } from '@/domain/home/selectHomeData';
+import { getDueAmount } from '@/domain/calendar/totals';
 import type { AlertTarget } from '@/domain/records';
 import { AlertButton } from '@/features/alerts/AlertButton';
 import { BookRow } from '@/features/common/BookRow';
@@ -81,9 +81,7 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
     );
   }
   if (item.kind === 'milestone' && item.milestone.state === 'due') {
-    const { startValue, targetValue, unit } = item.milestone;
-    const amount = item.date === today ? getRemainingAmount(item) : targetValue - startValue;
-    parts.push(format.formatAmount(amount, unit));
+    parts.push(format.formatAmount(getDueAmount(item, today), item.milestone.unit));
   }
   return (
     <BookRow

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListRow, Section } from '@/components';
 import { type CalendarItem, getItemKey } from '@/domain/calendar/items';
-import { sumMilestones } from '@/domain/calendar/totals';
+import { getDueAmount, sumMilestones } from '@/domain/calendar/totals';
 import { listPlannedBooks } from '@/domain/planning/replan';
 import type { CalendarDate } from '@/domain/records';
 import { useSheet } from '@/features/common/useSheet';
@@ -42,7 +42,7 @@ export function DayAgenda({
   );
   const total = sumMilestones(
     items.filter((item) => item.kind === 'milestone'),
-    ({ milestone }) => milestone.targetValue - milestone.startValue,
+    (item) => getDueAmount(item, today),
   );
 
   return (

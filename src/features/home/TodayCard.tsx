@@ -62,15 +62,10 @@ function useSummaryText({ summary, milestones }: HomeData): { title: string; mes
     }
     case 'restDay':
     case 'startsLater': {
-      const { book, date, milestone } = summary.next;
-      const isTomorrow = summary.state === 'startsLater' && date === addDays(today, 1);
+      const isTomorrow = summary.state === 'startsLater' && summary.next.date === addDays(today, 1);
       return {
         title: t(isTomorrow ? 'startsLater.tomorrow' : `${summary.state}.title`),
-        message: t(`${summary.state}.message`, {
-          title: book.title,
-          date: format.formatRelativeDate(date, today),
-          position: format.formatPosition(milestone.targetValue, milestone.unit),
-        }),
+        message: t(`${summary.state}.message`),
       };
     }
     case 'noPlan':

@@ -38,10 +38,7 @@ export function useSpin(candidates: readonly Book[]): Spin {
   const isMotionReduced = useReducedMotion();
   const position = useSharedValue(SIDE_COUNT);
   const [reel, setReel] = useState<ReelState>(() => ({
-    books: Array.from(
-      { length: VISIBLE_COUNT },
-      (_, index) => candidates[index % candidates.length]!,
-    ),
+    books: buildReel([], candidates, VISIBLE_COUNT, 0),
     startIndex: SIDE_COUNT,
     endIndex: SIDE_COUNT,
     phase: 'waiting',
@@ -65,7 +62,7 @@ export function useSpin(candidates: readonly Book[]): Spin {
     const visible = reel.books.slice(reel.endIndex - SIDE_COUNT, reel.endIndex + SIDE_COUNT + 1);
     const orient = (books: Book[]) => (isReversed ? books.reverse() : books);
     const books = orient(
-      buildReel(orient(visible), candidates, TRAVEL + VISIBLE_COUNT, Math.random),
+      buildReel(orient(visible), candidates, TRAVEL + VISIBLE_COUNT, Math.random()),
     );
     const startIndex = isReversed ? TRAVEL + SIDE_COUNT : SIDE_COUNT;
     const endIndex = isReversed ? SIDE_COUNT : TRAVEL + SIDE_COUNT;

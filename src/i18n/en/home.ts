@@ -15,11 +15,11 @@ export default {
     message: 'You read {{amount}}. Anything more is a bonus.',
     ahead: 'You’re already there. Anything more is a bonus.',
   },
-  restDay: { title: 'Rest day', message: 'Nothing is due today. Next up: {{title}} · {{date}}' },
+  restDay: { title: 'Rest day', message: 'Nothing is due today. Enjoy the break.' },
   startsLater: {
     title: 'Your plan is ready',
     tomorrow: 'Your plan starts tomorrow',
-    message: '{{title}}: read to {{position}} · {{date}}',
+    message: 'Nothing is due yet, but you’re welcome to read ahead.',
   },
   noPlan: {
     title: 'Give a book a finish date',
@@ -28,6 +28,8 @@ export default {
   },
   streak: '{{count}}-day streak',
   milestones: 'Today’s milestones',
+  upNext: 'Up next · {{date}}',
+  wantList: 'On your want list',
   calendar: 'Calendar',
   inProgress: 'In progress',
   clubDates: 'This week in your clubs',

@@ -11,6 +11,7 @@ import { ClubReplanOffers } from '@/features/clubs/ClubReplanOffers';
 import { BooksInProgress } from '@/features/home/BooksInProgress';
 import { HowItWorks } from '@/features/home/HowItWorks';
 import { TodayCard } from '@/features/home/TodayCard';
+import { WantListPreview } from '@/features/home/WantListPreview';
 import { FirstBookPrompt } from '@/features/library/FirstBookPrompt';
 import { CatchUpCard } from '@/features/planning/CatchUpCard';
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
@@ -25,6 +26,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const data = useLibrary((state) => state);
   const home = useMemo(() => selectHomeData(data, today), [data, today]);
   const hasBooks = data.books.size > 0;
+  const nextDate = home.nextMilestones[0]?.date;
+  const listedMilestones = nextDate ? home.nextMilestones : home.milestones;
 
   const actions = (
     <>
@@ -55,10 +58,17 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     >
       <ScrollContent>
         {hasBooks ? <TodayCard home={home} /> : <FirstBookPrompt />}
-        {home.milestones.length > 0 && (
-          <Section title={t('milestones')} action={openCalendar}>
+        {listedMilestones.length > 0 && (
+          <Section
+            title={
+              nextDate
+                ? t('upNext', { date: format.formatRelativeDate(nextDate, today) })
+                : t('milestones')
+            }
+            action={openCalendar}
+          >
             <ListGroup>
-              {home.milestones.map((item) => (
+              {listedMilestones.map((item) => (
                 <CalendarItemRow key={item.book.id} item={item} />
               ))}
             </ListGroup>
@@ -67,6 +77,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         <CatchUpCard />
         <ClubReplanOffers />
         {home.booksInProgress.length > 0 && <BooksInProgress books={home.booksInProgress} />}
+        {home.summary.state === 'noPlan' && <WantListPreview />}
         {hasBooks ? <QuoteOfTheDayCard /> : <HowItWorks />}
         {home.clubDates.length > 0 && (
           <Section title={t('clubDates')}>

@@ -1,0 +1,89 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@/domain/dates';
+
+import {
+  addPlan,
+  buildChanges,
+  buildHistory,
+  getDay,
+  type History,
+} from '../../support/readingHistory';
+import { press, renderApp } from '../../support/renderApp';
+
+const openHome = (...histories: History[]) => renderApp({ changes: buildChanges(...histories) });
+/** 30 pages a day since yesterday, on track. */
+const buildPlanned = (title = 'Middlemarch') => addPlan(buildHistory([[-1, 30]], { title }), -1, 8);
+
+test('the total adds up today’s reading across books', async () => {
+  const halfway = addPlan(
+    buildHistory(
+      [
+        [-1, 30],
+        [0, 45],
+      ],
+      { title: 'Emma' },
+    ),
+    -1,
+    8,
+  );
+
+  await openHome(buildPlanned(), halfway);
+
+  expect(await screen.findByText('45 pages to go')).toBeOnTheScreen();
+  expect(screen.getByText('15 of 60 read today across 2 books')).toBeOnTheScreen();
+});
+
+test('units that cannot be added are counted as milestones', async () => {
+  const inChapters = addPlan(buildHistory([], { pageCount: null, chapterCount: 10 }), 0, 9);
+
+  await openHome(buildPlanned(), inChapters);
+
+  expect(await screen.findByText('2 milestones to go')).toBeOnTheScreen();
+});
+
+test('one tap logs the milestone and completes the day', async () => {
+  await openHome(buildPlanned());
+
+  await press('Log page 60 in Middlemarch');
+
+  expect(await screen.findByText('All done for today')).toBeOnTheScreen();
+});
+
+test('undo makes the milestone due again', async () => {
+  await openHome(buildPlanned());
+  await press('Log page 60 in Middlemarch');
+
+  await press('Undo');
+
+  expect(await screen.findByText('30 pages to go')).toBeOnTheScreen();
+});
+
+test('an excluded day is a rest day', async () => {
+  await openHome(addPlan(buildHistory([[-1, 40]]), -1, 8, { excludedWeekdays: [1] }));
+
+  expect(await screen.findByText('Rest day')).toBeOnTheScreen();
+});
+
+test('a plan that starts tomorrow is announced', async () => {
+  await openHome(addPlan(buildHistory([], { status: 'want' }), 1, 10));
+
+  expect(await screen.findByText('Your plan starts tomorrow')).toBeOnTheScreen();
+});
+
+test('a library without a plan leads to the plan editor', async () => {
+  await openHome(buildHistory([], { status: 'want' }));
+
+  await press('Plan a book');
+  await press(/^Middlemarch/);
+
+  expect(await screen.findByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
+});
+
+test('Home rolls over when the date changes', async () => {
+  const { services } = await openHome(addPlan(buildHistory([], { status: 'want' }), 1, 10));
+
+  await act(async () => services.clock.setNow(getLocalInstant(getDay(1), '00:00')));
+
+  expect(await screen.findByText('30 pages to go')).toBeOnTheScreen();
+});
