@@ -35,7 +35,7 @@ export interface Notifications {
   dismiss(id: string): Promise<void>;
   /** Cancels every pending notification and dismisses every displayed one. */
   clear(): Promise<void>;
-  /** Sets the only handler. With the app closed, the process lives until its promise settles. */
+  /** Sets the only handler. It also runs while the app is closed, for about 15 seconds. */
   onResponse(handle: (response: NotificationResponse) => Promise<void>): Unsubscribe;
 }
 

@@ -1,15 +1,19 @@
 import { getQuoteOfTheDay } from '../annotations/quoteOfTheDay';
 import { addDays, getLocalDate, listDates } from '../dates';
-import type { Annotation, LibraryData } from '../records';
+import type { Annotation, CalendarDate, LibraryData } from '../records';
 import { type AlertDate, getAlertId, listAlertDates } from './alertDates';
 import { getAlertTiming, getFireAt } from './alertSettings';
 
 /** Android keeps 50 pending notifications and iOS 64. Later ones follow as these fire. */
-export const MAX_PENDING_COUNT = 48;
-export const QUOTE_DAY_COUNT = 14;
+const MAX_PENDING_COUNT = 48;
+const QUOTE_DAY_COUNT = 14;
 export const SNOOZE_MS = 60 * 60 * 1000;
 
 const SNOOZE_SUFFIX = ':snoozed';
+
+type Annotations = LibraryData['annotations'];
+
+const quoteCache = new WeakMap<Annotations, Map<CalendarDate, Annotation | null>>();
 
 export type AlertSubject = AlertDate | { kind: 'quote'; quote: Annotation };
 
@@ -57,6 +61,16 @@ function listDateAlerts(data: LibraryData, alertDates: readonly AlertDate[]): Pe
   });
 }
 
+/** Picking a quote hashes every quote, so it is repeated only after the annotations change. */
+function getCachedQuote(annotations: Annotations, date: CalendarDate): Annotation | null {
+  const quotesByDate = quoteCache.get(annotations) ?? new Map<CalendarDate, Annotation | null>();
+  quoteCache.set(annotations, quotesByDate);
+  if (!quotesByDate.has(date)) {
+    quotesByDate.set(date, getQuoteOfTheDay(annotations, date));
+  }
+  return quotesByDate.get(date) ?? null;
+}
+
 /** A repeating notification has fixed text, so each day's quote is scheduled separately. */
 function listQuoteAlerts({ profile, annotations }: LibraryData, now: Date): PendingAlert[] {
   const time = profile.quoteTime;
@@ -65,7 +79,7 @@ function listQuoteAlerts({ profile, annotations }: LibraryData, now: Date): Pend
   }
   const today = getLocalDate(now);
   return listDates(today, addDays(today, QUOTE_DAY_COUNT - 1)).flatMap((date) => {
-    const quote = getQuoteOfTheDay(annotations, date);
+    const quote = getCachedQuote(annotations, date);
     const fireAt = getFireAt(date, { time, offsetMinutes: 0 });
     return quote ? [{ id: `quote:${date}`, fireAt, subject: { kind: 'quote', quote } }] : [];
   });

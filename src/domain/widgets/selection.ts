@@ -9,8 +9,8 @@ import { compareText } from '../text';
 import { getPeriodIndex } from './content';
 
 /** The rows of the largest widget. */
-export const MAX_ROW_COUNT = 5;
-export const MAX_QUOTE_COUNT = 200;
+const MAX_ROW_COUNT = 5;
+const MAX_QUOTE_COUNT = 200;
 /** How many days the widget stays correct for while the app is not opened. */
 const MAX_DAY_COUNT = 60;
 

@@ -2,6 +2,7 @@ import type { AlertDate } from '@/domain/alerts/alertDates';
 import { type AlertTiming, DAY_MINUTES } from '@/domain/alerts/alertSettings';
 import type { PendingAlert } from '@/domain/alerts/pendingAlerts';
 import { getLocalDate, getLocalTime } from '@/domain/dates';
+import { truncateText } from '@/domain/import/cells/text';
 import type { Annotation, LibraryData } from '@/domain/records';
 import type { ScheduledNotification } from '@/platform/alerts';
 import type { Runtime } from '@/runtime/getRuntime';
@@ -11,15 +12,10 @@ const MAX_QUOTE_LENGTH = 400;
 
 export type Localization = Pick<Runtime, 'i18n' | 'format'>;
 
-/** Returns one line of at most `maxLength` UTF-16 units, without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength = MAX_TITLE_LENGTH): string {
+/** Returns `text` as one line of at most `maxLength` UTF-16 units. */
+export function formatLine(text: string, maxLength = MAX_TITLE_LENGTH): string {
   const line = text.replace(/\s+/g, ' ').trim();
-  return line.length <= maxLength
-    ? line
-    : `${line
-        .slice(0, maxLength - 1)
-        .replace(/[\ud800-\udbff]$/, '')
-        .trimEnd()}…`;
+  return line.length <= maxLength ? line : `${truncateText(line, maxLength - 1).trimEnd()}…`;
 }
 
 export function describeDate(
@@ -31,10 +27,10 @@ export function describeDate(
     const { clubDate } = alertDate;
     const time =
       clubDate.kind === 'event' ? format.formatTime(getLocalTime(new Date(clubDate.startsAt))) : '';
-    const detail = t(`subject.${clubDate.kind}`, { time, club: truncateText(clubDate.clubName) });
-    return { title: truncateText(clubDate.title), detail, path: `clubs/${clubDate.clubId}` };
+    const detail = t(`subject.${clubDate.kind}`, { time, club: formatLine(clubDate.clubName) });
+    return { title: formatLine(clubDate.title), detail, path: `clubs/${clubDate.clubId}` };
   }
-  const book = { title: truncateText(alertDate.book.title), path: `books/${alertDate.book.id}` };
+  const book = { title: formatLine(alertDate.book.title), path: `books/${alertDate.book.id}` };
   if (alertDate.kind !== 'milestone') {
     return { ...book, detail: t(`subject.${alertDate.kind}`) };
   }
@@ -49,8 +45,8 @@ export function describeQuote(
   books: LibraryData['books'],
 ): { text: string; attribution: string; path: string } {
   return {
-    text: truncateText(quote.text, MAX_QUOTE_LENGTH),
-    attribution: truncateText(books.get(quote.bookId)?.title ?? ''),
+    text: formatLine(quote.text, MAX_QUOTE_LENGTH),
+    attribution: formatLine(books.get(quote.bookId)?.title ?? ''),
     path: `annotations/editor?annotationId=${quote.id}`,
   };
 }

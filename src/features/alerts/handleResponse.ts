@@ -57,6 +57,6 @@ export async function handleResponse(
   } catch {
     await report('failed');
   }
-  // The log, the sync or an expired session may have queued an update, and the process can end next.
+  // The process can end once this resolves, and the steps above may have queued an update.
   await scheduler.waitUntilIdle();
 }

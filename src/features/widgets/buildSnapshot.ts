@@ -11,7 +11,7 @@ import {
   describeDate,
   describeQuote,
   type Localization,
-  truncateText,
+  formatLine,
 } from '@/features/alerts/describeAlert';
 
 function describeBook(book: Book, { format }: Localization): WidgetBook {
@@ -19,7 +19,7 @@ function describeBook(book: Book, { format }: Localization): WidgetBook {
   const fraction = getProgressFraction(book);
   const percent = format.formatAmount(Math.floor(fraction * 100), 'percent');
   return {
-    title: truncateText(book.title),
+    title: formatLine(book.title),
     progressLabel: book.progress.total === null ? '' : percent,
     fraction,
     coverColor: palette.background,

@@ -8,7 +8,7 @@ import {
   type WidgetSnapshot,
 } from '@/domain/widgets/snapshot';
 import type { Translator } from '@/i18n/createTranslator';
-import { type Colors, fonts, radii, spacing } from '@/theme';
+import { type Colors, coverPalettes, fonts, radii, spacing } from '@/theme';
 
 export type WidgetKind = 'upcoming' | 'quote';
 
@@ -56,6 +56,7 @@ const ROW_HEIGHT = 48;
 const ROW_GAP = spacing.md;
 const COVER_WIDTH = 32;
 const MIN_WIDTH_FOR_TWO_COLUMNS = 250;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 104;
 const QUOTE_FONT_SIZES = [26, 22, 19, 17, 15];
 
 const TEXT_STYLES = {
@@ -78,12 +79,24 @@ function createText(
   return { style: { ...TEXT_STYLES[variant], color }, text: content, maxLines };
 }
 
+function layoutCover(coverColor: string, motifColor: string): WidgetNode {
+  const cover = { width: COVER_WIDTH, height: ROW_HEIGHT, borderRadius: 3, padding: 8 };
+  return createBox({ ...cover, justifyContent: 'flex-end', backgroundColor: coverColor }, [
+    createBox({ width: 16, height: 16, borderRadius: 8, backgroundColor: motifColor }),
+  ]);
+}
+
 function layoutMessage(
   key: 'signedOut' | 'noDates' | 'noQuotes',
   { width, height, colors, i18n }: WidgetContext,
 ): WidgetNode {
+  const covers = coverPalettes
+    .slice(0, 3)
+    .map(({ background, motif }) => layoutCover(background, motif));
   return createBox({ width, height, justifyContent: 'space-between' }, [
-    createText('caption', i18n.t('appName'), colors.accent),
+    height >= MIN_HEIGHT_FOR_ILLUSTRATION
+      ? createBox({ flexDirection: 'row', gap: spacing.xs }, covers)
+      : createText('caption', i18n.t('appName'), colors.accent),
     createBox({ width, gap: 2 }, [
       createText('title', i18n.t(`widgets:${key}.title`), colors.text, 2),
       createText('detail', i18n.t(`widgets:${key}.message`), colors.textMuted, 2),
@@ -106,11 +119,8 @@ function layoutDate(item: WidgetDate, { width, colors, now, i18n }: WidgetContex
 function layoutBook(book: WidgetBook, { width, colors }: WidgetContext): WidgetNode {
   const textWidth = width - COVER_WIDTH - spacing.sm;
   const bar = { height: 4, borderRadius: 2 };
-  const cover = { width: COVER_WIDTH, height: ROW_HEIGHT, borderRadius: 3, padding: 8 };
   return createBox({ width, flexDirection: 'row', alignItems: 'center', gap: spacing.sm }, [
-    createBox({ ...cover, justifyContent: 'flex-end', backgroundColor: book.coverColor }, [
-      createBox({ width: 16, height: 16, borderRadius: 8, backgroundColor: book.motifColor }),
-    ]),
+    layoutCover(book.coverColor, book.motifColor),
     createBox({ width: textWidth, gap: spacing.xs }, [
       createText('title', book.title, colors.text),
       createBox({ ...bar, width: textWidth, backgroundColor: colors.border }, [
