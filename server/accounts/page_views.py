@@ -1,5 +1,6 @@
 """The web pages behind e-mailed links, and the files that let those links open the app."""
 
+from email.utils import parseaddr
 from typing import Any
 
 from django.conf import settings
@@ -110,7 +111,7 @@ def _render_deletion_step(
 ) -> HttpResponse:
     page_context = {
         "step": step,
-        "support_email": settings.SUPPORT_EMAIL,
+        "support_email": parseaddr(settings.SUPPORT_EMAIL)[1],
         "lifetime_minutes": settings.MAGIC_LINK_LIFETIME_MINUTES,
         **(context or {}),
     }

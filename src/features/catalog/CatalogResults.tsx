@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, ListGroup, Section } from '@/components';
+import { Button, EmptyState, IconButton, ListGroup, Section } from '@/components';
 import type { Book } from '@/domain/records';
 import { BookRow } from '@/features/common/BookRow';
 import { useFormat } from '@/i18n/format';
@@ -59,13 +59,20 @@ function CatalogResultRow(props: { entry: CatalogSearchResult; copy?: Book }): R
   );
 }
 
-export function CatalogResults({ entries }: { entries: CatalogSearchResult[] }): ReactNode {
+interface CatalogResultsProps {
+  entries: CatalogSearchResult[];
+  onEnterManually(): void;
+}
+
+export function CatalogResults({ entries, onEnterManually }: CatalogResultsProps): ReactNode {
   const { t } = useTranslation('catalog');
   const findCopy = useCopyFinder();
 
   if (entries.length === 0) {
     return (
-      <EmptyState icon={SearchX} title={t('add.noMatchTitle')} message={t('add.noMatchMessage')} />
+      <EmptyState icon={SearchX} title={t('add.noMatchTitle')} message={t('add.noMatchMessage')}>
+        <Button label={t('add.noMatchAction')} onPress={onEnterManually} />
+      </EmptyState>
     );
   }
   return (

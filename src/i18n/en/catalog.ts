@@ -10,7 +10,8 @@ export default {
     introMessage: 'Search the books that other readers have added. A typo or two is fine.',
     results: 'From the catalog',
     noMatchTitle: 'Not in the catalog yet',
-    noMatchMessage: 'Check the spelling, or be the first to add it. It takes a moment.',
+    noMatchMessage: 'Check the spelling, or be the first to add it.',
+    noMatchAction: 'Add it yourself',
     addBook: 'Add {{title}}',
     openCopy: 'Open your copy of {{title}}',
     inLibrary: 'Already in your library',
@@ -20,8 +21,7 @@ export default {
   manual: {
     title: 'Enter a book',
     save: 'Add to library',
-    catalogNotice:
-      'These details and the cover join the shared catalog, without your name. Your progress and notes don’t.',
+    catalogNotice: 'These details and the cover join the shared catalog, without your name.',
     duplicateMessage: 'You have “{{title}}”. You can still add a second copy.',
     openCopy: 'Open your copy',
     saveDuplicate: 'Add another copy',

@@ -25,6 +25,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode
   const [text, setText] = useState('');
   const search = useCatalogSearch(text);
   const query = text.trim();
+  const enterManually = () => navigation.navigate('ManualBook', { title: query });
 
   return (
     <Screen
@@ -49,7 +50,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode
             icon={PenLine}
             title={t('add.manual')}
             subtitle={t('add.manualHint')}
-            onPress={() => navigation.navigate('ManualBook', { title: query })}
+            onPress={enterManually}
           />
           {query === '' && (
             <ListRow
@@ -65,7 +66,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode
           <EmptyState icon={Search} title={t('add.introTitle')} message={t('add.introMessage')} />
         ) : (
           <QueryView query={search} skeleton={<SkeletonList />}>
-            {(entries) => <CatalogResults entries={entries} />}
+            {(entries) => <CatalogResults entries={entries} onEnterManually={enterManually} />}
           </QueryView>
         )}
       </ScrollContent>

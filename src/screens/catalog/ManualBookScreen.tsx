@@ -51,6 +51,7 @@ export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'
       }
     >
       <ScrollContent>
+        <Banner icon={Globe} message={t('manual.catalogNotice')} />
         <CoverField form={form} />
         <TitleFields form={form} />
         {duplicate && (
@@ -67,7 +68,6 @@ export function ManualBookScreen({ route, navigation }: ScreenProps<'ManualBook'
         )}
         <LengthFields form={form} />
         <ClassificationFields form={form} />
-        <Banner icon={Globe} message={t('manual.catalogNotice')} />
       </ScrollContent>
     </Screen>
   );

@@ -14,7 +14,7 @@
       <p class="muted">We sent a link to <strong>{{ email }}</strong>. It works for {{ lifetime_minutes }} minutes.</p>
     {% elif step == "confirm" %}
       {% include "accounts/illustration.html" with symbol="bin" %}
-      <h1>Delete this account for good?</h1>
+      <h1>Delete this account?</h1>
       <p class="muted">{{ email }}</p>
     {% elif step == "deleted" %}
       {% include "accounts/illustration.html" with symbol="check" %}
@@ -60,6 +60,6 @@
 {% endblock %}
 {% block prompt %}
   {% if step == "request" or step == "unknown" %}
-    <p class="prompt small muted">Signed in with Apple or Google under another address? Delete your account from Settings in the app, or write to {{ support_email }}.</p>
+    <p class="prompt small muted">Signed in with Apple or Google under another address? Delete your account from Settings in the app, or write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
   {% endif %}
 {% endblock %}
