@@ -23,10 +23,12 @@ export interface AnnotationValues {
 
 /** Unsaved input of the editor. It stays on the device. */
 export interface AnnotationDraft {
-  /** The id of the edited annotation, if there is one. */
+  /** For the kind `edit`, the id of the annotation. */
   id: string;
   kind: 'new' | 'edit' | 'shared';
   values: AnnotationValues;
+  /** The values before the first edit. */
+  originalValues: AnnotationValues;
 }
 
 export function createEmptyValues(bookId: string | null): AnnotationValues {
@@ -55,17 +57,8 @@ export function createSharedDraft(text: string): AnnotationDraft {
     id: `shared-${hashText(text)}`,
     kind: 'shared',
     values: { ...createEmptyValues(null), text: text.trim() },
+    originalValues: createEmptyValues(null),
   };
-}
-
-/** The latest draft of a new annotation, limited to `bookId` when that is given. */
-export function findNewDraft(
-  drafts: readonly AnnotationDraft[],
-  bookId: string | undefined,
-): AnnotationDraft | undefined {
-  return drafts
-    .filter(({ kind, values }) => kind !== 'edit' && (!bookId || values.bookId === bookId))
-    .at(-1);
 }
 
 export function hasContent({ text, imageMediaId, recording }: AnnotationValues): boolean {
@@ -93,16 +86,16 @@ function convertValues(values: AnnotationValues) {
 }
 
 /**
- * Stores a validated draft under the book `bookId`. An edit writes only the fields that differ
- * from `originalValues`, which keeps what another device changed while the editor was open. If
- * the edited annotation has been deleted, the draft becomes a new one.
+ * Stores a validated draft. An edit writes only the fields that differ from `originalValues`,
+ * which keeps what another device changed while the editor was open. If the
+ * edited annotation has been deleted, the draft becomes a new one.
  */
-export function saveDraft(
-  draft: AnnotationDraft,
-  bookId: string,
-  originalValues: AnnotationValues,
-): BuildChanges {
+export function saveDraft(draft: AnnotationDraft): BuildChanges {
   return ({ annotations }, { now, createId }) => {
+    const { bookId } = draft.values;
+    if (bookId === null) {
+      throw new Error(`Draft ${draft.id} has no bookId.`);
+    }
     const fields = convertValues(draft.values);
     const stored = annotations.get(draft.id);
     if (!stored) {
@@ -110,7 +103,7 @@ export function saveDraft(
       const created = { id: createId(), bookId, location: null, source, createdAt: now };
       return [putRecord('annotation', { ...created, ...fields })];
     }
-    const originalFields: Record<string, unknown> = convertValues(originalValues);
+    const originalFields: Record<string, unknown> = convertValues(draft.originalValues);
     const edits = Object.entries(fields).filter(([name, value]) => value !== originalFields[name]);
     return [putRecord('annotation', { ...stored, ...Object.fromEntries(edits) })];
   };

@@ -1,1 +1,20 @@
-export default {} as const;
+export default {
+  title: 'Design a card',
+  templates: { cover: 'Cover', paper: 'Paper', poster: 'Poster', margin: 'Margin' },
+  schemes: { light: 'Light', dark: 'Dark' },
+  formats: { square: 'Square', story: 'Story' },
+  captions: { note: 'My note', theory: 'My theory', question: 'My question' },
+  page: 'p. {{page}}',
+  fontSample: 'Aa',
+  preview: 'Card preview: {{text}}',
+  shareImage: 'Share image',
+  shareLink: 'Share as a link',
+  failed: 'The image couldn’t be made. Please try again.',
+  truncated: {
+    square: 'This text is too long for a square, so its end is left out. A story holds more.',
+    story: 'This text is too long for the card, so its end is left out.',
+  },
+  noTextTitle: 'A card needs some words',
+  noTextMessage: 'Type the text of this annotation, then design its card.',
+  addText: 'Add text',
+} as const;

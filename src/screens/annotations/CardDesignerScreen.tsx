@@ -1,0 +1,35 @@
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader, Button, EmptyState, Screen, ScrollContent } from '@/components';
+import { RemovedAnnotationScreen } from '@/features/annotations/RemovedAnnotationScreen';
+import { CardDesigner } from '@/features/cards/CardDesigner';
+import { useBook, useLibrary } from '@/runtime/hooks';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+export function CardDesignerScreen({ route, navigation }: ScreenProps<'CardDesigner'>): ReactNode {
+  const { annotationId } = route.params;
+  const { t } = useTranslation('cards');
+  const annotation = useLibrary((data) => data.annotations.get(annotationId));
+  const book = useBook(annotation?.bookId ?? '');
+
+  if (!annotation || !book) {
+    return <RemovedAnnotationScreen />;
+  }
+  if (annotation.text === '') {
+    return (
+      <Screen header={<BackHeader title={t('title')} />}>
+        <ScrollContent>
+          <EmptyState icon={Palette} title={t('noTextTitle')} message={t('noTextMessage')}>
+            <Button
+              label={t('addText')}
+              onPress={() => navigation.navigate('AnnotationEditor', { annotationId })}
+            />
+          </EmptyState>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return <CardDesigner annotation={annotation} book={book} />;
+}
