@@ -163,7 +163,7 @@ def test_room_permissions(room, expected_roles, club, poll, users):
 @pytest.mark.parametrize("target_type", ["club", "poll"])
 def test_only_members_can_report_private_content(target_type, club, poll, users, create_client):
     target_id = {"club": club.id, "poll": poll.id}[target_type]
-    body = {"targetType": target_type, "targetId": target_id, "reason": "spam"}
+    body = {"targetType": target_type, "targetId": target_id, "reason": "spam", "details": ""}
 
     def is_accepted(role):
         return create_client(users[role]).post("/api/v1/reports", body).status_code < 300

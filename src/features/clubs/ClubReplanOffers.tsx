@@ -1,3 +1,73 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-export const ClubReplanOffers: () => ReactNode = () => null;
+import { Button, Card, Column, Row, Text } from '@/components';
+import { type FollowedRead, listReplanOffers } from '@/domain/clubs/schedule';
+import type { Book } from '@/domain/records';
+import { BookCover } from '@/features/common/BookCover';
+import { useFormat } from '@/i18n/format';
+import { useApi, useLibrary, useToday } from '@/runtime/hooks';
+
+import { useClubMutation } from './useClubMutation';
+import { useOpenClubPlan, useProposedSchedule } from './useClubPlan';
+import { acknowledgeEndDate, useClubSchedule } from './useClubSchedule';
+import { useClubText } from './useClubText';
+
+function ReplanOffer({ read, book }: { read: FollowedRead; book: Book }): ReactNode {
+  const { t } = useTranslation('clubs');
+  const format = useFormat();
+  const text = useClubText();
+  const api = useApi();
+  const openPlan = useOpenClubPlan(read);
+  const schedule = useProposedSchedule(book, read);
+  const dismiss = useClubMutation(() => acknowledgeEndDate(api, read));
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <BookCover book={book} width={44} />
+        <Column fill gap="xs">
+          <Text variant="caption" color="info" numberOfLines={1}>
+            {read.clubName}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={4}>
+            {t('offer.title', { title: book.title, date: format.formatDate(read.endDate) })}
+          </Text>
+          <Text variant="small" color="textMuted">
+            {t('offer.moved', { date: format.formatDate(read.acknowledgedEndDate) })}{' '}
+            {schedule && t('offer.pace', { amount: text.formatDailyAmount(schedule) })}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm" wrap>
+        <Button
+          isCompact
+          label={t('offer.accept')}
+          onPress={() => openPlan(book.id)}
+          style={styles.action}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('offer.dismiss')}
+          isPending={dismiss.isPending}
+          onPress={() => dismiss.mutate()}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** One card for each followed read whose end date moved, in all clubs or only in `clubId`. */
+export function ClubReplanOffers({ clubId }: { clubId?: string }): ReactNode {
+  const reads = useClubSchedule().data?.followedReads ?? [];
+  const books = useLibrary((data) => data.books);
+  const plans = useLibrary((data) => data.plans);
+  return listReplanOffers(reads, { books, plans }, useToday())
+    .filter((read) => clubId === undefined || read.clubId === clubId)
+    .map((read) => <ReplanOffer key={read.id} read={read} book={books.get(read.bookId)!} />);
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -31,4 +31,4 @@
     </section>
   {% endif %}
 {% endblock %}
-{% block prompt %}{% include "pages/prompt.html" with action_label="Join this club" prompt_text="Pacemark turns the club’s dates into a reading plan of your own. Not signed in yet? You’ll land in the club right after." %}{% endblock %}
+{% block prompt %}{% include "pages/prompt.html" with action_label="Join this club" prompt_text="Pacemark turns the club’s dates into a reading plan of your own. Not signed in yet? You’ll come straight back to this club." %}{% endblock %}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Column, Row, Text } from '@/components';
+import { countDaysBetween } from '@/domain/dates';
+import { BookCover } from '@/features/common/BookCover';
+import { useLibrary, useToday } from '@/runtime/hooks';
+
+import type { Club, ClubRead } from './clubQueries';
+import { OwnProgress } from './OwnProgress';
+import { ReadMenu } from './ReadMenu';
+import { ReadProposal } from './ReadProposal';
+import { useClubText } from './useClubText';
+
+/** A current or upcoming read, with what it means for this member. */
+export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactNode {
+  const { t } = useTranslation(['clubs', 'common']);
+  const text = useClubText();
+  const today = useToday();
+  const ownBook = useLibrary((data) => data.books.get(read.ownBookId ?? ''));
+  const countdown =
+    today < read.startDate
+      ? t('reads.startsIn', { count: countDaysBetween(today, read.startDate) })
+      : t('reads.endsIn', { count: countDaysBetween(today, read.endDate) });
+
+  return (
+    <Card>
+      <Row gap="lg" align="flex-start">
+        <BookCover book={read.book} width={68} />
+        <Column fill gap="xs">
+          <Row align="flex-start">
+            <Column fill gap="xs">
+              <Text variant="title" numberOfLines={3}>
+                {read.book.title}
+              </Text>
+              <Text variant="small" color="textMuted" numberOfLines={2}>
+                {read.book.authors.join(', ') || t('common:unknownAuthor')}
+              </Text>
+            </Column>
+            <ReadMenu club={club} read={read} />
+          </Row>
+          <Text variant="label">{text.formatDates(read)}</Text>
+          <Row><Badge tone="info" label={countdown} /></Row>
+        </Column>
+      </Row>
+      {ownBook ? (
+        <OwnProgress read={read} book={ownBook} />
+      ) : (
+        <ReadProposal clubId={club.id} read={read} />
+      )}
+    </Card>
+  );
+}
