@@ -2,8 +2,11 @@
 
 import pytest
 
+from accounts.models import User
 from clubs.models import Role
 from clubs.tests.factories import ClubFactory, ClubMemberFactory
+from realtime.events import get_session_room
+from realtime.models import PushToken
 from realtime.server import socket_server
 
 
@@ -37,13 +40,21 @@ def member_client(create_client, member):
 
 @pytest.fixture
 def record_emits(monkeypatch, django_capture_on_commit_callbacks):
-    """Returns a function that runs an action and lists the `(event, data, rooms)` it emitted."""
+    """Returns a function that runs an action and lists each emit as `(data, recipients)`.
+
+    The recipients are a room's name for a live event, and a set of user ids for a push.
+    """
     emits = []
+    user_ids_by_room = {}
 
     async def emit(event, data, to):
-        emits.append((event, data, set(to)))
+        emits.append((data, {user_ids_by_room[room] for room in to} if event == "push" else to))
 
     def record(action):
+        for user in User.objects.all():
+            session = user.sessions.create()
+            PushToken.objects.create(user=user, session=session, token=str(session.id))
+            user_ids_by_room[get_session_room(session.id)] = user.id
         monkeypatch.setattr(socket_server, "emit", emit)
         with django_capture_on_commit_callbacks(execute=True):
             action()

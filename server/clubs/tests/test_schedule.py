@@ -92,7 +92,7 @@ def test_opt_in_notifies_only_its_member(read_path, member, member_client, recor
 
     emits = record_emits(lambda: member_client.put(f"{read_path}/opt-in", body))
 
-    assert [rooms for _, _, rooms in emits] == [{f"user:{member.user_id}"}]
+    assert [recipients for _, recipients in emits] == [{member.user_id}]
 
 
 def test_schedule_holds_own_clubs_events_and_followed_reads(club, read, member, member_client):
@@ -146,8 +146,8 @@ def test_new_event_is_pushed_to_other_members_without_a_block(
         lambda: club_admin_client.post(f"/api/v1/clubs/{club.id}/events", NEW_EVENT)
     )
 
-    announcements = [rooms for _, data, rooms in emits if data.get("type") == "clubEvent"]
-    assert announcements == [{f"user:{member.user_id}"}]
+    announcements = [user_ids for data, user_ids in emits if data.get("type") == "clubEvent"]
+    assert announcements == [{member.user_id}]
 
 
 def test_event_past_the_limit_is_refused(club, club_admin_client):

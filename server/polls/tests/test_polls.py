@@ -81,10 +81,8 @@ def test_image_is_served_to_those_who_can_see_its_poll(admin, member, user, club
 def test_new_club_poll_is_pushed_to_the_other_members(member, club_admin_client, record_emits):
     emits = record_emits(lambda: create_poll(club_admin_client, clubId=member.club_id))
 
-    pushes = [
-        (data["type"], data["pollId"], rooms) for name, data, rooms in emits if name == "push"
-    ]
-    assert pushes == [("clubPoll", str(Poll.objects.get().id), {f"user:{member.user_id}"})]
+    pushes = [(data["pollId"], user_ids) for data, user_ids in emits if "pollId" in data]
+    assert pushes == [(str(Poll.objects.get().id), {member.user_id})]
 
 
 def test_block_hides_the_club_polls_of_their_author(book_poll, member, member_client):

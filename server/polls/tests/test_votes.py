@@ -80,8 +80,8 @@ def test_closing_reveals_the_results_to_members_who_did_not_vote(
 def test_live_event_names_the_poll_and_nothing_else(poll, member_client, record_emits):
     emits = record_emits(lambda: send_vote(member_client, poll, 0))
 
-    assert [(data["payload"], rooms) for _, data, rooms in emits] == [
-        ({"pollId": str(poll.id)}, {f"club:{poll.club_id}"})
+    assert [(data["payload"], room) for data, room in emits] == [
+        ({"pollId": str(poll.id)}, f"club:{poll.club_id}")
     ]
 
 

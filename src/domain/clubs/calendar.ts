@@ -4,8 +4,7 @@ import { compareText } from '../text';
 import type { ReadDates } from './reads';
 
 export type ClubCalendarItem = { id: string; title: string; date: CalendarDate } & (
-  | { kind: 'event'; startsAt: Instant }
-  | { kind: 'readStart' | 'readEnd' }
+  { kind: 'event'; startsAt: Instant } | { kind: 'readStart' | 'readEnd' }
 );
 
 /** Lists a club's dates in order. An event falls on its date in the device's time zone. */

@@ -46,7 +46,10 @@ export function ClubForm({ club }: { club?: Club }): ReactNode {
       }),
     ),
   });
-  const { value: isPublic, onChange: setPublic } = useController({ control, name: 'isPublic' }).field;
+  const { value: isPublic, onChange: setPublic } = useController({
+    control,
+    name: 'isPublic',
+  }).field;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const save = useClubMutation(
@@ -58,7 +61,9 @@ export function ClubForm({ club }: { club?: Club }): ReactNode {
       message: t(club ? 'editor.saved' : 'editor.created'),
       onSuccess({ id }) {
         allowLeaving();
-        navigation.dispatch(club ? StackActions.pop() : StackActions.replace('Club', { clubId: id }));
+        navigation.dispatch(
+          club ? StackActions.pop() : StackActions.replace('Club', { clubId: id }),
+        );
       },
     },
   );

@@ -41,7 +41,11 @@ function PaceSkeleton(): ReactNode {
   );
 }
 
-function PaceReport({ clubId, read, figures }: ReadPaceProps & { figures: PaceFigures }): ReactNode {
+function PaceReport({
+  clubId,
+  read,
+  figures,
+}: ReadPaceProps & { figures: PaceFigures }): ReactNode {
   const { t } = useTranslation('clubs');
   const navigation = useNavigation();
   const format = useFormat();

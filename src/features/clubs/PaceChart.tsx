@@ -75,7 +75,14 @@ export function PaceChart({ read, figures, scheduledFraction }: PaceChartProps):
           fill={colors.accent}
           opacity={0.45}
         />
-        <Circle cx={todayX} cy={medianY} r={7} fill={colors.accent} stroke={colors.surface} strokeWidth={2} />
+        <Circle
+          cx={todayX}
+          cy={medianY}
+          r={7}
+          fill={colors.accent}
+          stroke={colors.surface}
+          strokeWidth={2}
+        />
         <SvgText {...label} x={getX(0)} y={HEIGHT - 4}>
           {format.formatDate(read.startDate, 'dayMonth')}
         </SvgText>

@@ -40,7 +40,9 @@ export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactN
             <ReadMenu club={club} read={read} />
           </Row>
           <Text variant="label">{text.formatDates(read)}</Text>
-          <Row><Badge tone="info" label={countdown} /></Row>
+          <Row>
+            <Badge tone="info" label={countdown} />
+          </Row>
         </Column>
       </Row>
       {ownBook ? (

@@ -25,7 +25,7 @@ export function ReadProposal({ clubId, read }: { clubId: string; read: ClubRead 
   const books = useLibrary((data) => data.books);
   const book = useMemo(
     () =>
-      findLibraryCopy(books, read.book) ??
+      findLibraryCopy(books, { ...read.book, catalogBookId: read.book.id }) ??
       createBook({ ...read.book, origin: 'catalog', createdAt: '' }),
     [books, read.book],
   );

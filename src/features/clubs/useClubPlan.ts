@@ -18,7 +18,8 @@ export function useProposedSchedule(book: Book, read: ReadDates): ScheduleDraft 
 }
 
 /** Opens the plan editor on the club's dates. Nothing is stored until the member saves there. */
-export function useOpenClubPlan({ startDate, endDate }: ReadDates): (bookId: string) => void {
+export function useOpenClubPlan(read: ReadDates): (bookId: string) => void {
   const navigation = useNavigation();
-  return (bookId) => navigation.navigate('PlanEditor', { bookId, startDate, endDate });
+  const dates = { startDate: read.startDate, endDate: read.endDate };
+  return (bookId) => navigation.navigate('PlanEditor', { bookId, ...dates });
 }

@@ -50,7 +50,7 @@ export function useEntryEditor<Values>(options: EntryEditorOptions<Values>): Ent
 
   async function confirmRemove(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t(`${kind}.removeTitle`, { title: existing?.title }),
+      title: t(`${kind}.removeTitle`, { title: existing?.title ?? '' }),
       message: t(`${kind}.removeMessage`),
       confirmLabel: t(`${kind}.remove`),
       isDestructive: true,

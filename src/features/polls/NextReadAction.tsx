@@ -21,7 +21,8 @@ export function NextReadAction({ poll }: { poll: Poll }): ReactNode {
   const showToast = useToast();
   const path = { pollId: poll.id };
   const schedule = useClubMutation(
-    (optionId: string) => api.post('/api/v1/polls/{pollId}/next-read', { path, body: { optionId } }),
+    (optionId: string) =>
+      api.post('/api/v1/polls/{pollId}/next-read', { path, body: { optionId } }),
     {
       onSuccess({ book, startDate }) {
         const date = format.formatDate(startDate);

@@ -46,7 +46,12 @@ export function PollMenu({ poll }: { poll: Poll }): ReactNode {
 
   const items: MenuItem[] = [
     poll.canManage
-      ? { label: t('menu.delete'), icon: Trash, tone: 'error', onPress: () => confirmAction('delete') }
+      ? {
+          label: t('menu.delete'),
+          icon: Trash,
+          tone: 'error',
+          onPress: () => confirmAction('delete'),
+        }
       : { label: t('menu.report'), icon: Flag, onPress: reportSheet.open },
   ];
   if (poll.canManage && !poll.isClosed) {

@@ -31,7 +31,8 @@ export function createPollSchema(
   t: TFunction<['polls', 'clubs']>,
   clock: Clock,
 ): z.ZodType<PollValues, PollValues> {
-  const limitLength = (limit: number) => z.string().trim().max(limit, t('clubs:tooLong', { limit }));
+  const limitLength = (limit: number) =>
+    z.string().trim().max(limit, t('clubs:tooLong', { limit }));
   const option = z
     .object({
       kind: z.enum(['text', 'book', 'image']),

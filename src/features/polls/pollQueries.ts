@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { type PagedQuery, usePagedQuery } from '@/api/usePagedQuery';
 import { CLUBS_KEY } from '@/features/clubs/clubQueries';
-import { useRoom } from '@/features/sync/useRoom';
+import { useLiveQueries } from '@/features/clubs/useLiveQueries';
 import { useApi, useServices } from '@/runtime/hooks';
 
 export type Poll = Schemas['Poll'];
@@ -37,23 +37,20 @@ export function usePoll(pollId: string): UseQueryResult<Poll> {
 export function usePollUpdates({ id, club, closesAt, isClosed }: Poll): void {
   const queryClient = useQueryClient();
   const { clock } = useServices();
-  const refresh = useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: POLLS_KEY }),
-    [queryClient],
+  const room = club ? `club:${club.id}` : `poll:${id}`;
+  useLiveQueries(
+    room,
+    POLLS_KEY,
+    ({ name, payload }) => name === 'reconnect' || payload.pollId === id,
   );
-
-  useRoom(club ? `club:${club.id}` : `poll:${id}`, ({ payload }) => {
-    if (!payload.pollId || payload.pollId === id) {
-      refresh();
-    }
-  });
 
   useEffect(() => {
     const delay = Date.parse(closesAt) - clock.getNow().getTime();
     if (isClosed || delay > MAX_TIMER_MS) {
       return undefined;
     }
+    const refresh = () => queryClient.invalidateQueries({ queryKey: POLLS_KEY });
     const timer = setTimeout(refresh, Math.max(0, delay) + CLOSE_MARGIN_MS);
     return () => clearTimeout(timer);
-  }, [clock, closesAt, isClosed, refresh]);
+  }, [clock, closesAt, isClosed, queryClient]);
 }

@@ -63,7 +63,7 @@ export default {
     addText: 'Text',
     addBook: 'Book',
     addImage: 'Picture',
-    catalogNote: 'Each book’s title and author will be listed in the catalog.',
+    catalogNote: 'A book that isn’t in the catalog yet gets listed there, without your name.',
     audience: 'Who can vote',
     anyone: 'Anyone with the link',
     closeDate: 'Closes',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
@@ -12,13 +11,12 @@ import { ClubCalendarTab } from '@/features/clubs/ClubCalendarTab';
 import { ClubMembersTab } from '@/features/clubs/ClubMembersTab';
 import { ClubMenu } from '@/features/clubs/ClubMenu';
 import { ClubPaceTab } from '@/features/clubs/ClubPaceTab';
-import { type Club, refreshClubs, useClub } from '@/features/clubs/clubQueries';
+import { type Club, useClub, useClubUpdates } from '@/features/clubs/clubQueries';
 import { ClubShareSheet } from '@/features/clubs/ClubShareSheet';
 import { PendingScreen } from '@/features/clubs/ClubStates';
 import { useClubText } from '@/features/clubs/useClubText';
 import { useSheet } from '@/features/common/useSheet';
 import { PollList } from '@/features/polls/PollList';
-import { useRoom } from '@/features/sync/useRoom';
 import type { ScreenProps } from '@/screens/ScreenProps';
 import { spacing } from '@/theme';
 
@@ -103,10 +101,8 @@ function ClubDetail({ club, initialTab }: { club: Club; initialTab?: ClubTab }):
 
 export function ClubScreen({ route }: ScreenProps<'Club'>): ReactNode {
   const { clubId, tab } = route.params;
-  const queryClient = useQueryClient();
   const query = useClub(clubId);
-  // A vote concerns only its poll, whose card listens for itself.
-  useRoom(`club:${clubId}`, ({ event }) => event !== 'pollChanged' && refreshClubs(queryClient));
+  useClubUpdates(clubId);
 
   return query.isSuccess ? (
     <ClubDetail club={query.data} initialTab={tab} />

@@ -39,7 +39,7 @@ export function JoinClubScreen({ route }: { route: { params: ClubLink } }): Reac
   });
   const club = query.isSuccess ? query.data : undefined;
   const join = useClubMutation(() => sendLink(api, 'post', link), {
-    message: t('join.joined', { name: club?.name }),
+    message: club && t('join.joined', { name: club.name }),
   });
 
   const joinedClubId = club?.role ? club.id : null;
@@ -64,7 +64,11 @@ export function JoinClubScreen({ route }: { route: { params: ClubLink } }): Reac
         />
       }
       footer={
-        <Button label={t('join.confirm')} isPending={join.isPending} onPress={() => join.mutate()} />
+        <Button
+          label={t('join.confirm')}
+          isPending={join.isPending}
+          onPress={() => join.mutate()}
+        />
       }
     >
       <ScrollContent>
