@@ -2,7 +2,8 @@ import type { BuildChanges } from '../changes';
 import { addDays, listDates } from '../dates';
 import { getLastLogDate } from '../progress/logs';
 import type { CalendarDate, LibraryData, Schedule } from '../records';
-import { getFirstDay, updateExcludedDates } from './readingDays';
+import { compareText } from '../text';
+import { type Exclusions, getFirstDay, NO_EXCLUSIONS, updateExcludedDates } from './readingDays';
 import {
   applyStrategy,
   type BookRecords,
@@ -14,6 +15,17 @@ import {
 } from './replan';
 import { computeSchedule, type ScheduleInput, type ScheduleResult } from './schedule';
 import { getActiveSchedule } from './status';
+
+/** The days off of the book's own schedule or, without one, of the reader's newest schedule. */
+export function getReaderExclusions(plans: LibraryData['plans'], bookId: string): Exclusions {
+  const newest = [...plans.values()]
+    .flatMap(({ schedule }) => schedule ?? [])
+    .sort((left, right) => compareText(left.createdAt, right.createdAt))
+    .at(-1);
+  const { excludedWeekdays, excludedDates } =
+    plans.get(bookId)?.schedule ?? newest ?? NO_EXCLUSIONS;
+  return { excludedWeekdays, excludedDates };
+}
 
 function getExclusionInput(
   records: BookRecords,

@@ -4,7 +4,7 @@ import type { CalendarDate } from '../records';
 import { findReadingDay, getFirstDay, isDateExcluded, NO_EXCLUSIONS } from './readingDays';
 import type { BookRecords } from './replan';
 
-export const FORECAST_WINDOW_DAYS = 14;
+const FORECAST_WINDOW_DAYS = 14;
 const MIN_LOGGED_DAY_COUNT = 2;
 
 export interface Forecast {

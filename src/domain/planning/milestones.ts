@@ -56,6 +56,16 @@ export function listMilestones(
   return [...archived, ...scheduled].sort((left, right) => compareText(left.date, right.date));
 }
 
+/** The archived milestones of the current read that precede its schedule. */
+export function listPrecedingMilestones(book: Book, plan: Plan | undefined): ArchivedMilestone[] {
+  const startDate = plan?.schedule?.startDate;
+  return startDate
+    ? plan.archivedMilestones.filter(
+        ({ readIndex, date }) => readIndex === book.readIndex && date < startDate,
+      )
+    : [];
+}
+
 /** Returns the plan without a schedule: due milestones are dropped and the others archived. */
 export function archiveSchedule(book: Book, plan: Plan | undefined, today: CalendarDate): Plan {
   const archived = listScheduledMilestones(book, plan, today)

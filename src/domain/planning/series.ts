@@ -1,6 +1,7 @@
 import { addDays } from '../dates';
 import { convertLogValue, listCurrentLogs } from '../progress/logs';
 import type { CalendarDate } from '../records';
+import { listPrecedingMilestones } from './milestones';
 import type { BookRecords } from './replan';
 import { listMilestoneRanges, type MilestoneRange } from './schedule';
 import { getSchedule } from './status';
@@ -22,13 +23,16 @@ function listPoints({ date, startValue, targetValue }: MilestoneRange): SeriesPo
 export function listPlannedLines({ book, plan }: BookRecords): SeriesPoint[][] {
   const schedule = getSchedule(book, plan);
   const rangesByDate = new Map<CalendarDate, MilestoneRange>();
-  for (const milestone of plan?.archivedMilestones ?? []) {
-    const { date, readIndex, unit, total } = milestone;
+  for (const { date, startValue, targetValue, unit, total } of listPrecedingMilestones(
+    book,
+    plan,
+  )) {
     const convert = (value: number) => convertLogValue({ value, unit, total }, book.progress);
-    if (schedule && readIndex === book.readIndex && date < schedule.startDate) {
-      const startValue = convert(milestone.startValue);
-      rangesByDate.set(date, { date, startValue, targetValue: convert(milestone.targetValue) });
-    }
+    rangesByDate.set(date, {
+      date,
+      startValue: convert(startValue),
+      targetValue: convert(targetValue),
+    });
   }
   for (const range of schedule ? listMilestoneRanges(schedule) : []) {
     rangesByDate.set(range.date, range);

@@ -3,7 +3,7 @@ import { type DisplayStatus, getDisplayStatus } from '../library/status';
 import { type BookRecords, getBookRecords, removePlan } from '../planning/replan';
 import type { Book, CalendarDate } from '../records';
 import { buildLogChanges } from './logProgress';
-import { hasLoggedReading } from './logs';
+import { hasAnyLog, hasLoggedReading } from './logs';
 
 function applyStatus(book: Book, status: DisplayStatus, today: CalendarDate): Book {
   const unfinished = { ...book, isPaused: false, isAbandoned: false, finishedAt: null };
@@ -46,6 +46,10 @@ function buildStatusChanges(
   context: EditContext,
 ): Change[] {
   const book = applyStatus(records.book, status, context.today);
+  if (getDisplayStatus(records.book) === 'finished' && !hasAnyLog(book, records.logs)) {
+    // Its progress only reflected the finished status, as it does for an imported book.
+    return [putRecord('book', { ...book, progress: { ...book.progress, current: 0 } })];
+  }
   const amount = status === 'finished' ? getUnloggedAmount(records) : 0;
   return amount > 0
     ? buildLogChanges({ ...records, book }, { value: book.progress.current + amount }, context)
@@ -83,7 +87,7 @@ export function readAgain(bookId: string): BuildChanges {
 export function finishBook(bookId: string, rating: number | null): BuildChanges {
   return (data, context) => {
     const records = getBookRecords(data, bookId);
-    return records
+    return records && records.book.status !== 'finished'
       ? buildStatusChanges({ ...records, book: { ...records.book, rating } }, 'finished', context)
       : [];
   };

@@ -1,7 +1,7 @@
 import { type BuildChanges, type Change, type EditContext, putRecord } from '../changes';
 import { type BookRecords, getBookRecords } from '../planning/replan';
 import type { Book, CalendarDate, Instant, ProgressLog } from '../records';
-import { applyLogs, getLastLogDate, listCurrentLogs } from './logs';
+import { applyLogs, getLastLogDate, hasAnyLog, listCurrentLogs } from './logs';
 import { applyScale, type Scale } from './units';
 
 export function isValidProgress(value: number, total: number): boolean {
@@ -48,6 +48,14 @@ export function createBaselineLogs(
   return [createLog(records, { kind: 'baseline', value, total, replacesLogId }, context)];
 }
 
+/** Returns a baseline for progress that arrived without a log, so it never counts as reading. */
+export function createMissingBaseline(records: BookRecords, context: EditContext): ProgressLog[] {
+  const { total, current } = records.book.progress;
+  return total !== null && current > 0 && !hasAnyLog(records.book, records.logs)
+    ? [createLog(records, { kind: 'baseline', value: current, total }, context)]
+    : [];
+}
+
 /** Stores `newLogs`, and `book` with the `current` that results. */
 export function appendLogs(
   { book, logs }: Pick<BookRecords, 'book' | 'logs'>,
@@ -85,16 +93,12 @@ export function buildLogChanges(
   const { logs } = records;
   const { value, date = context.today, kind = 'reading', scale } = input;
   const book = scale ? applyScale(records.book, logs, scale) : records.book;
-  const { total, current } = book.progress;
+  const { total } = book.progress;
   if (total === null || !isValidProgress(value, total) || date > context.today) {
     return [];
   }
   const scaled = { ...records, book };
-  const newLogs: ProgressLog[] = [];
-  if (current > 0 && !logs.some((log) => log.readIndex === book.readIndex)) {
-    // Progress that arrived without a log must not count as today's reading.
-    newLogs.push(createLog(scaled, { kind: 'baseline', value: current, total, date }, context));
-  }
+  const newLogs = createMissingBaseline(scaled, context);
   // After travelling west, the latest log can be dated tomorrow. Today's log must still follow it.
   const lastLogDate = getLastLogDate(logs) ?? date;
   const logDate = date === context.today && lastLogDate > date ? lastLogDate : date;
@@ -121,6 +125,12 @@ export function logMilestone(bookId: string, targetValue: number): BuildChanges 
   };
 }
 
+/** Follows the replacements of `log`, which an undo or another device may have added. */
+function findLatestVersion(log: ProgressLog, logs: readonly ProgressLog[]): ProgressLog {
+  const replacement = logs.find(({ replacesLogId }) => replacesLogId === log.id);
+  return replacement ? findLatestVersion(replacement, logs) : log;
+}
+
 /** Replaces `log`. The correction keeps `loggedAt`, and so its position among that day's logs. */
 export function correctLog(
   log: ProgressLog,
@@ -132,14 +142,16 @@ export function correctLog(
     if (!records || !isValidProgress(value, log.total) || isPostdated) {
       return [];
     }
-    const correction = { ...log, id: context.createId(), value, date, replacesLogId: log.id };
-    return appendLogs(records, [correction]);
+    const replacesLogId = findLatestVersion(log, records.logs).id;
+    return appendLogs(records, [{ ...log, id: context.createId(), value, date, replacesLogId }]);
   };
 }
 
 export function retractLog(log: ProgressLog): BuildChanges {
   return (data, context) => {
     const records = getBookRecords(data, log.bookId);
-    return records ? appendLogs(records, [createRetraction(log, context)]) : [];
+    return records
+      ? appendLogs(records, [createRetraction(findLatestVersion(log, records.logs), context)])
+      : [];
   };
 }

@@ -51,6 +51,11 @@ export function listCurrentLogs(book: Book, logs: readonly ProgressLog[]): Progr
   return listEffectiveLogs(logs).filter((log) => log.readIndex === book.readIndex);
 }
 
+/** Whether the current read has a log, voided or not. Without one, `current` is not derived. */
+export function hasAnyLog(book: Book, logs: readonly ProgressLog[]): boolean {
+  return logs.some((log) => log.readIndex === book.readIndex);
+}
+
 export function hasLoggedReading(book: Book, logs: readonly ProgressLog[]): boolean {
   return listCurrentLogs(book, logs).some((log) => log.kind === 'reading');
 }

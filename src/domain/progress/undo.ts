@@ -1,12 +1,17 @@
 import isEqual from 'fast-deep-equal';
 
 import { type BuildChanges, type Change, type EditContext, putRecord } from '../changes';
+import { type BookRecords, getBookRecords } from '../planning/replan';
 import type { Book, LibraryData, ProgressLog } from '../records';
-import { appendLogs, createRetraction } from './logProgress';
+import { appendLogs, createMissingBaseline, createRetraction } from './logProgress';
 
 /** Voids `log`, and brings back a copy of the log that it replaced. */
-function invertLog(log: ProgressLog, before: LibraryData, context: EditContext): ProgressLog {
-  const replaced = before.logsByBookId.get(log.bookId)?.find(({ id }) => id === log.replacesLogId);
+function invertLog(
+  log: ProgressLog,
+  previousLogs: readonly ProgressLog[],
+  context: EditContext,
+): ProgressLog {
+  const replaced = previousLogs.find(({ id }) => id === log.replacesLogId);
   return replaced
     ? { ...replaced, id: context.createId(), replacesLogId: log.id }
     : createRetraction(log, context);
@@ -21,34 +26,36 @@ function pickRevertedFields(previous: Book, edited: Book): Partial<Book> {
   );
 }
 
+function revertBook(
+  current: BookRecords,
+  previous: BookRecords,
+  { edited, newLogs }: { edited: Book; newLogs: ProgressLog[] },
+  context: EditContext,
+): Change[] {
+  const book = { ...current.book, ...pickRevertedFields(previous.book, edited) };
+  const inverseLogs = newLogs.map((log) => invertLog(log, previous.logs, context));
+  // Once a read has logs, `current` comes from them, so progress that had none needs one.
+  const baselineLogs = newLogs.length > 0 ? createMissingBaseline(previous, context) : [];
+  return appendLogs({ book, logs: current.logs }, [...inverseLogs, ...baselineLogs]);
+}
+
 function invertChanges(changes: readonly Change[], before: LibraryData): BuildChanges {
   const puts = changes.filter((change) => change.kind === 'put');
-  const newLogs = puts.flatMap((put) => (put.type === 'log' ? [put.record] : []));
+  const logs = puts.flatMap((put) => (put.type === 'log' ? [put.record] : []));
   return (data, context) =>
     puts.flatMap((put) => {
       const { id } = put.record;
-      const book = data.books.get(id);
-      const previous = before.books.get(id);
-      if (!book || !previous) {
+      const current = getBookRecords(data, id);
+      const previous = getBookRecords(before, id);
+      if (!current || !previous) {
         return [];
       }
-      if (put.type !== 'book') {
-        const emptyPlan = { id, schedule: null, archivedMilestones: [] };
-        return [putRecord('plan', before.plans.get(id) ?? emptyPlan)];
+      if (put.type === 'book') {
+        const newLogs = logs.filter((log) => log.bookId === id);
+        return revertBook(current, previous, { edited: put.record, newLogs }, context);
       }
-      // A baseline that only recorded the existing `current` stays, since it now carries it.
-      const inverseLogs = newLogs
-        .filter((log) => log.bookId === id && !isImplicitBaseline(log, previous))
-        .map((log) => invertLog(log, before, context));
-      const reverted = { ...book, ...pickRevertedFields(previous, put.record) };
-      return appendLogs({ book: reverted, logs: data.logsByBookId.get(id) ?? [] }, inverseLogs);
+      return [putRecord('plan', previous.plan ?? { id, schedule: null, archivedMilestones: [] })];
     });
-}
-
-function isImplicitBaseline(log: ProgressLog, previous: Book): boolean {
-  return (
-    log.kind === 'baseline' && log.replacesLogId === null && log.value === previous.progress.current
-  );
 }
 
 export interface UndoableEdit {

@@ -41,7 +41,10 @@ export function BookActions({ book }: { book: Book }): ReactNode {
       ];
     }
     if (isAwaitingFinish(book)) {
-      return [{ label: t('progress:finish.confirm'), onPress: () => openFinishPrompt(book.id) }];
+      return [
+        { label: t('progress:finish.confirm'), onPress: () => openFinishPrompt(book.id) },
+        log,
+      ];
     }
     if (status === 'paused') {
       const resume = () => resumeBook(replanSheet.open);

@@ -16,7 +16,6 @@ import { useBookRecords } from '@/features/progress/useBookRecords';
 import { useToday } from '@/runtime/hooks';
 
 import { BreakSheet } from './BreakSheet';
-import { ForecastRow } from './tab/ForecastRow';
 import { MilestoneList } from './tab/MilestoneList';
 import { ProgressCard } from './tab/ProgressCard';
 import { StatusCard } from './tab/StatusCard';
@@ -33,17 +32,15 @@ export function BookPlanTab({ book }: { book: Book }): ReactNode {
   const status = getPlanStatus(book, records.plan, today);
   const isFinished = book.status === 'finished';
   const canEditPlan = Boolean(records.plan?.schedule) && !isFinished;
+  const { current, total } = book.progress;
+  const isProgressShown =
+    getDisplayStatus(book) === 'finished' ? current === total : status !== null || current > 0;
   const params = { bookId: book.id };
 
   return (
     <>
       {!status && <StatusCard book={book} />}
-      {(status !== null || book.progress.current > 0) && (
-        <ProgressCard records={records} status={status} />
-      )}
-      {getDisplayStatus(book) === 'reading' && (
-        <ForecastRow records={records} endDate={status?.schedule.endDate} />
-      )}
+      {isProgressShown && <ProgressCard records={records} status={status} />}
       {status && <MilestoneList key={status.schedule.createdAt} records={records} />}
       <ListGroup>
         {canEditPlan && (

@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Flag from 'lucide-react-native/icons/flag';
-import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +33,7 @@ import { useUndoableCommit } from './useUndoableCommit';
 import { useWording } from './useWording';
 
 const INCREMENTS: Record<ProgressUnit, number[]> = {
-  pages: [1, 5, 10, 25],
+  pages: [5, 10, 25],
   chapters: [1, 2, 3],
   percent: [1, 5, 10],
 };
@@ -119,7 +117,6 @@ export function LogForm({ book, onSaved }: { book: Book; onSaved(): void }): Rea
         <ChipRow>
           {todayTarget > current && (
             <Chip
-              icon={Target}
               label={t('log.todayTarget', { value: format.formatNumber(todayTarget) })}
               onPress={() => enterValue(todayTarget)}
             />
@@ -131,9 +128,7 @@ export function LogForm({ book, onSaved }: { book: Book; onSaved(): void }): Rea
               onPress={() => enterValue((parseWholeNumber(values.value) || current) + amount)}
             />
           ))}
-          {total !== null && (
-            <Chip icon={Flag} label={t('log.end')} onPress={() => enterValue(total)} />
-          )}
+          {total !== null && <Chip label={t('log.end')} onPress={() => enterValue(total)} />}
         </ChipRow>
       </Column>
       {isLower && lastLog?.unit === unit && input.value <= lastLog.total && (

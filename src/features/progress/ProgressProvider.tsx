@@ -78,7 +78,11 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactNo
     <ProgressContext value={actions}>
       {children}
       {sheet && book && (
-        <Sheet key={sheet.kind + book.id} isOpen={!sheet.isDone} onClose={handleClose}>
+        <Sheet
+          key={sheet.kind + book.id}
+          isOpen={!sheet.isDone && (sheet.kind === 'log' || isAwaitingFinish(book))}
+          onClose={handleClose}
+        >
           {sheet.kind === 'log' ? (
             <LogForm book={book} onSaved={close} />
           ) : (

@@ -4,7 +4,7 @@ import { ProgressHistoryScreen } from '@/screens/planning/ProgressHistoryScreen'
 import type { RouteTable } from '../routeTable';
 
 export interface PlanningParams {
-  PlanEditor: { bookId: string; endDate?: string };
+  PlanEditor: { bookId: string; startDate?: string; endDate?: string };
   ProgressHistory: { bookId: string };
 }
 

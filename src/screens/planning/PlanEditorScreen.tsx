@@ -14,6 +14,6 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
   return book.status === 'finished' ? (
     <FinishedBookNotice book={book} />
   ) : (
-    <PlanEditor book={book} suggestedEndDate={route.params.endDate} onDone={navigation.goBack} />
+    <PlanEditor book={book} suggestedDates={route.params} onDone={navigation.goBack} />
   );
 }

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Column, FormField, Row, Text, Touchable } from '@/components';
@@ -12,7 +12,7 @@ import { BookCover } from '@/features/common/BookCover';
 import { ScaleFields } from '@/features/progress/ScaleFields';
 import { useProgressText } from '@/features/progress/useProgressText';
 
-import { DEFAULT_PACES, getPositionOffset } from './planForm';
+import { DEFAULT_PACES, getPositionOffset, type PlanValues } from './planForm';
 import { usePlanValues } from './usePlanValues';
 
 interface LengthFieldsProps {
@@ -26,18 +26,23 @@ export function LengthFields({ records: { book, logs }, input }: LengthFieldsPro
   const { t } = useTranslation(['planning', 'common']);
   const formatProgress = useProgressText();
   const { control, values, updateValues } = usePlanValues();
+  const { trigger } = useFormContext<PlanValues>();
   const { errors } = useFormState({ control });
   const [isToggled, setToggled] = useState(book.progress.total === null);
-  const isExpanded = isToggled || Boolean(errors.total ?? errors.startPosition);
+  const hasError = Boolean(errors.total ?? errors.startPosition);
+  const isExpanded = isToggled || hasError;
   const progress = input && { unit: input.unit, total: input.total, current: input.startValue };
-  const { unit, startPosition } = values;
+  const { unit, total, startPosition } = values;
+
+  // The valid range of `startPosition` depends on `total`.
+  useEffect(() => void trigger('startPosition'), [trigger, total]);
 
   return (
     <Column gap="md">
       <Touchable
         aria-label={t('editor.changeLength')}
         aria-expanded={isExpanded}
-        onPress={() => setToggled(!isExpanded)}
+        onPress={() => setToggled(hasError || !isToggled)}
       >
         <Row gap="md">
           <BookCover book={book} width={36} />
@@ -47,6 +52,11 @@ export function LengthFields({ records: { book, logs }, input }: LengthFieldsPro
             </Text>
             <Text variant="small" color="textMuted">
               {formatProgress(progress ?? book.progress)}
+              {!isExpanded && (
+                <Text variant="label" color="accent">
+                  {`  ${t('editor.change')}`}
+                </Text>
+              )}
             </Text>
           </Column>
           <Badge label={t(`common:units.${unit}`)} icon={isExpanded ? ChevronUp : ChevronDown} />

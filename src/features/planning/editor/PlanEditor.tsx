@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader, Banner, Button, IconButton, Screen, ScrollContent } from '@/components';
 import type { BuildChanges } from '@/domain/changes';
+import { getReaderExclusions } from '@/domain/planning/exclusions';
 import { removePlan } from '@/domain/planning/replan';
 import { savePlan } from '@/domain/planning/savePlan';
 import { computeSchedule } from '@/domain/planning/schedule';
@@ -14,28 +15,37 @@ import { useDiscardGuard } from '@/features/common/useDiscardGuard';
 import { useBookRecords } from '@/features/progress/useBookRecords';
 import { useUndoableCommit } from '@/features/progress/useUndoableCommit';
 import { useWording } from '@/features/progress/useWording';
-import { useToday } from '@/runtime/hooks';
+import { useLibrary, useToday } from '@/runtime/hooks';
 
 import { GoalFields } from './GoalFields';
 import { LengthFields } from './LengthFields';
-import { createPlanSchema, getPlanValues, getStartDate, type PlanValues } from './planForm';
+import {
+  createPlanSchema,
+  getPlanValues,
+  getStartDate,
+  type PlanValues,
+  type SuggestedDates,
+} from './planForm';
 import { PlanPreview } from './PlanPreview';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface PlanEditorProps {
   book: Book;
-  suggestedEndDate?: string;
+  suggestedDates: SuggestedDates;
   onDone(): void;
 }
 
-export function PlanEditor({ book, suggestedEndDate, onDone }: PlanEditorProps): ReactNode {
+export function PlanEditor({ book, suggestedDates, onDone }: PlanEditorProps): ReactNode {
   const { t } = useTranslation('planning');
   const wording = useWording();
   const today = useToday();
   const commit = useUndoableCommit();
   const records = useBookRecords(book);
+  const plans = useLibrary((data) => data.plans);
   const [isEditing] = useState(Boolean(records.plan?.schedule));
-  const [defaultValues] = useState(() => getPlanValues(records, today, suggestedEndDate));
+  const [defaultValues] = useState(() =>
+    getPlanValues(records, today, suggestedDates, getReaderExclusions(plans, book.id)),
+  );
 
   const schema = useMemo(
     () => createPlanSchema(records, today, wording),

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { addDays, addMonths } from '@/domain/dates';
 import { MAX_TOTAL } from '@/domain/limits';
-import { findReadingDay, getLatestEndDate, NO_EXCLUSIONS } from '@/domain/planning/readingDays';
+import {
+  type Exclusions,
+  findReadingDay,
+  getLatestEndDate,
+  NO_EXCLUSIONS,
+} from '@/domain/planning/readingDays';
 import {
   type BookRecords,
   chooseReplanOption,
@@ -42,25 +47,34 @@ const planValuesSchema = scaleSchema.extend({
 
 export type PlanValues = z.input<typeof planValuesSchema>;
 
-/** `suggestedEndDate` can come from a link, so an invalid one is ignored. */
+/** The dates of a club read. They can come from a link, so an invalid one is ignored. */
+export interface SuggestedDates {
+  startDate?: string;
+  endDate?: string;
+}
+
 export function getPlanValues(
   records: BookRecords,
   today: CalendarDate,
-  suggestedEndDate?: string,
+  suggested: SuggestedDates,
+  readerExclusions: Exclusions,
 ): PlanValues {
   const { book, plan } = records;
   const schedule = getSchedule(book, plan);
-  const linkedEndDate = z.iso.date().safeParse(suggestedEndDate).data;
+  const linkedStartDate = z.iso.date().safeParse(suggested.startDate).data ?? today;
+  const linkedEndDate = z.iso.date().safeParse(suggested.endDate).data;
   // An end date that has passed is replaced with the one that the old pace leads to.
   const replanned = chooseReplanOption(listReplanOptions(records, today), 'keepDate')?.schedule;
   const endDate = linkedEndDate ?? replanned?.endDate ?? schedule?.endDate;
-  const { excludedWeekdays, excludedDates } = schedule ?? NO_EXCLUSIONS;
+  const { excludedWeekdays, excludedDates } = linkedEndDate
+    ? readerExclusions
+    : (schedule ?? NO_EXCLUSIONS);
   const dailyPace = schedule ? getDailyPace(schedule) : DEFAULT_PACES[book.progress.unit];
   return {
     ...getScaleValues(book),
     startPosition: '',
     mode: linkedEndDate ? 'endDate' : (schedule?.mode ?? 'endDate'),
-    startDate: null,
+    startDate: linkedStartDate > getDefaultStartDate(records, today) ? linkedStartDate : null,
     endRule: endDate ? 'date' : 'fortnight',
     endDate: endDate ?? today,
     dayCount: '',

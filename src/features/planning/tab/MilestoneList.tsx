@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, ListGroup, Row, Section, Text, Touchable } from '@/components';
-import { listMilestones, type MilestoneEntry } from '@/domain/planning/milestones';
+import {
+  listMilestones,
+  listPrecedingMilestones,
+  type MilestoneEntry,
+} from '@/domain/planning/milestones';
 import type { BookRecords } from '@/domain/planning/replan';
 import type { Book } from '@/domain/records';
 import { AlertButton } from '@/features/alerts/AlertButton';
@@ -82,7 +86,10 @@ export function MilestoneList({ records: { book, plan } }: { records: BookRecord
   const { formatNumber } = useFormat();
   const today = useToday();
   const [pageOffset, setPageOffset] = useState(0);
-  const milestones = useMemo(() => listMilestones(book, plan, today), [book, plan, today]);
+  const milestones = useMemo(() => {
+    const archivedMilestones = listPrecedingMilestones(book, plan);
+    return listMilestones(book, plan && { ...plan, archivedMilestones }, today);
+  }, [book, plan, today]);
 
   const count = milestones.length;
   const pastCount = milestones.filter(({ date }) => date < today).length;

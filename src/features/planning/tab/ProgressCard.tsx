@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ProgressBar, Row, Text } from '@/components';
+import { Card, Column, ProgressBar, Row, Text } from '@/components';
 import type { BookRecords } from '@/domain/planning/replan';
 import type { PlanStatus } from '@/domain/planning/status';
 import { hasLoggedReading } from '@/domain/progress/logs';
@@ -11,6 +11,7 @@ import { useFormat } from '@/i18n/format';
 
 import { PlanStatusBadge } from '../PlanStatusBadge';
 import { usePlanText } from '../usePlanText';
+import { ForecastNote } from './ForecastNote';
 import { ProgressChart } from './ProgressChart';
 
 /** The chart's text summary. */
@@ -76,9 +77,10 @@ export function ProgressCard({ records, status }: ProgressCardProps): ReactNode 
         <ProgressBar fraction={current / total} label={t('tab.progressLabel')} />
       )}
       {book.status !== 'finished' && (
-        <Text variant="small" color="textMuted">
-          {summary}
-        </Text>
+        <Column gap="xs">
+          <Text variant="label">{summary}</Text>
+          {!book.isPaused && <ForecastNote records={records} endDate={status?.schedule.endDate} />}
+        </Column>
       )}
     </Card>
   );

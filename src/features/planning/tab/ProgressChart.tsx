@@ -12,7 +12,7 @@ import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
 import { useTheme } from '@/theme';
 
-const HEIGHT = 112;
+const HEIGHT = 104;
 /** Keeps the dot and the line caps inside the drawing. */
 const INSET = 6;
 const TODAY_LABEL_WIDTH = 64;
