@@ -15,6 +15,7 @@ const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/preview');
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache');
 /** Libraries ship their own web builds under these extensions. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const SKIPPED_PATHS = /\.cache|node_modules.react-dom/;
 const WORKLET_SYNTAX =
   /['"]worklet['"]|useAnimated\w+\(|useDerivedValue|Gesture|with(Timing|Spring)/;
 
@@ -24,7 +25,7 @@ const workletsPlugin: Plugin = {
   enforce: 'pre',
   async transform(code, id) {
     const filename = id.split('?')[0]!;
-    if (!/\.(js|tsx?)$/.test(filename) || id.includes('.cache') || !WORKLET_SYNTAX.test(code)) {
+    if (!/\.(js|tsx?)$/.test(filename) || SKIPPED_PATHS.test(id) || !WORKLET_SYNTAX.test(code)) {
       return null;
     }
     const hash = createHash('sha1').update(filename).update(code).digest('hex');

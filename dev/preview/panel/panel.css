@@ -20,7 +20,7 @@ body {
   width: 390px;
   height: min(844px, 100vh - 64px);
   border: 8px solid #27272e;
-  border-radius: 44px;
+  border-radius: 30px;
 }
 aside {
   display: grid;
