@@ -10,19 +10,11 @@ import {
 } from '../limits';
 import type { AlertOverride, Annotation, Book, Plan, Profile, ProgressLog } from '../records';
 
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .max(maxLength)
-    .refine((value) => !value.includes('\0'));
-}
-
 const id = z.guid();
 const date = z.iso.date();
 const instant = z.iso.datetime({ offset: true });
 const time = z.iso.time({ precision: -1 });
-const label = createTextSchema(MAX_TITLE_LENGTH);
-const text = createTextSchema(MAX_TEXT_LENGTH);
+const text = z.string().max(MAX_TEXT_LENGTH);
 const position = z.int().min(0).max(MAX_TOTAL);
 const total = position.min(1);
 const unit = z.enum(['pages', 'chapters', 'percent']);
@@ -30,15 +22,15 @@ const visibility = z.enum(['private', 'followers', 'public']);
 const milestone = z.object({ date, targetValue: position });
 
 const edition = z.object({
-  title: label.regex(/\S/),
-  authors: z.array(label),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  authors: z.array(text),
   isbn: z
     .string()
     .regex(/^\d{13}$/)
     .nullable(),
-  pageCount: total.nullable(),
-  chapterCount: total.nullable(),
-  genre: label.nullable(),
+  pageCount: position.nullable(),
+  chapterCount: position.nullable(),
+  genre: text.nullable(),
   coverMediaId: id.nullable(),
 });
 
@@ -47,8 +39,8 @@ export const bookSchema: z.ZodType<Book> = edition.extend({
   catalogBookId: id.nullable(),
   origin: z.enum(['manual', 'catalog', 'import']),
   catalogSubmission: edition.nullable(),
-  series: label.nullable(),
-  tags: z.array(label),
+  series: text.nullable(),
+  tags: z.array(text),
   status: z.enum(['want', 'reading', 'finished']),
   isPaused: z.boolean(),
   isAbandoned: z.boolean(),
@@ -61,11 +53,11 @@ export const bookSchema: z.ZodType<Book> = edition.extend({
   pastReads: z.array(
     z.object({ startedAt: date.nullable(), finishedAt: date.nullable(), isAbandoned: z.boolean() }),
   ),
-  rating: z.number().min(0.25).max(5).nullable(),
+  rating: z.number().min(0).max(5).nullable(),
   review: text,
   notes: text,
   customFields: z
-    .record(label, text)
+    .record(text, text)
     .refine((fields) => Object.keys(fields).length <= MAX_CUSTOM_FIELD_COUNT),
   visibility,
   shareToken: z.null(),
@@ -120,19 +112,19 @@ export const annotationSchema: z.ZodType<Annotation> = z.object({
   type: z.enum(['note', 'quote', 'theory', 'question']),
   text,
   page: position.nullable(),
-  location: label.nullable(),
+  location: text.nullable(),
   imageMediaId: id.nullable(),
   audioMediaId: id.nullable(),
-  audioDurationMs: z.number().min(0).nullable(),
+  audioDurationMs: z.int().min(0).nullable(),
   isFavorite: z.boolean(),
   source: z.enum(['typed', 'camera', 'voice', 'shared', 'imported']),
   createdAt: instant,
 });
 
 export const alertOverrideSchema: z.ZodType<AlertOverride> = z.object({
-  id: label,
+  id: text,
   targetType: z.enum(['milestone', 'start', 'finish', 'club']),
-  targetId: label,
+  targetId: text,
   date,
   setting: z.union([
     z.object({ mode: z.literal('default') }),
@@ -143,7 +135,7 @@ export const alertOverrideSchema: z.ZodType<AlertOverride> = z.object({
 
 export const profileSchema: z.ZodType<Profile> = z.object({
   id,
-  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
+  displayName: z.string().max(MAX_DISPLAY_NAME_LENGTH),
   avatarMediaId: id.nullable(),
   isPublic: z.boolean(),
   defaultVisibility: visibility,
@@ -157,7 +149,7 @@ export const profileSchema: z.ZodType<Profile> = z.object({
     ])
     .nullable(),
   widgetRotationMinutes: z.literal([15, 60, 360, 1440]),
-  yearlyGoal: total.nullable(),
+  yearlyGoal: position.nullable(),
 });
 
 /** The records of each list are checked one by one, so that the check can pause. */

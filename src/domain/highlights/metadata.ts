@@ -1,5 +1,6 @@
 /** Reads the second line of a Kindle clipping, in any of the supported languages. */
 import { createDate } from '../import/cells/dates';
+import { cleanLine } from '../import/cells/text';
 import type { Instant } from '../records';
 
 export type ClippingKind = 'highlight' | 'note' | 'bookmark' | 'article';
@@ -114,7 +115,7 @@ function parseInstant(text: string): Instant | null {
 }
 
 export function parseMetadata(line: string): Metadata {
-  const text = line.slice(0, MAX_LINE_LENGTH).toLowerCase();
+  const text = cleanLine(line.slice(0, MAX_LINE_LENGTH)).toLowerCase();
   const dateStart = text.lastIndexOf('|');
   const position = dateStart < 0 ? text : text.slice(0, dateStart);
   return {

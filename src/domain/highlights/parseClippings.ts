@@ -1,3 +1,4 @@
+import { cleanLine } from '../import/cells/text';
 import { checkFileSize, decodeFile, normalizeText } from '../import/decodeFile';
 import { FileRefusedError } from '../import/refusal';
 import { scaleProgress, type Task, visitInBatches } from '../import/task';
@@ -14,7 +15,7 @@ import { type ClippingKind, type Metadata, parseMetadata } from './metadata';
 import { parseTitleLine } from './titleLine';
 
 const SEPARATOR = '\n==========';
-const METADATA_START = /^[-–—] ?\S/;
+const METADATA_START = /^[-–—]\s*\S/;
 const CLIPPING_LIMIT = /^(?:<[^<>]*>|您已达到本内容的剪贴上限)$/;
 
 function splitEntries(text: string): string[] {
@@ -84,7 +85,7 @@ export function* parseClippings(bytes: Uint8Array): Task<ParsedClippings> {
       skippedEntries.push({ entryNumber, reason });
       return;
     }
-    const key = lines[0]!;
+    const key = cleanLine(lines[0]!);
     const book = booksByKey.get(key) ?? { key, ...parseTitleLine(key), clippings: [] };
     booksByKey.set(key, book);
     book.clippings.push(createClipping(entryNumber, text, metadata));

@@ -24,6 +24,9 @@ export interface HighlightsPreview {
   skippedEntries: SkippedEntry[];
 }
 
+/** A Kindle writes `(Series, Book 2)` or `(Series Book 2)` for `(Series, #2)`. */
+const KINDLE_SERIES_NUMBER = /,? Book (\d+)\)$/;
+
 /** Decides which clippings are new, given the book that each goes to. */
 export function* previewHighlights(
   parsed: ParsedClippings,
@@ -94,7 +97,7 @@ export function* generateHighlightRecords(
     const bookId = target.kind === 'existing' ? target.bookId : context.createId();
     if (target.kind === 'create') {
       const record = createBook({
-        ...splitSeries(book.title),
+        ...splitSeries(book.title.replace(KINDLE_SERIES_NUMBER, ', #$1)')),
         id: bookId,
         authors: book.authors,
         status: newBookStatus,

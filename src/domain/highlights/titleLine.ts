@@ -1,5 +1,5 @@
 import { parseAuthors } from '../import/cells/authors';
-import { cleanLine, truncateText } from '../import/cells/text';
+import { truncateText } from '../import/cells/text';
 import { MAX_AUTHOR_COUNT, MAX_LABEL_LENGTH } from '../import/createCellReaders';
 import { MAX_TITLE_LENGTH } from '../limits';
 
@@ -20,8 +20,7 @@ export function findLastGroupStart(text: string): number {
 }
 
 /** Splits "Title (Series) (Last, First; First Last)" into the title and its authors. */
-export function parseTitleLine(line: string): { title: string; authors: string[] } {
-  const text = cleanLine(line);
+export function parseTitleLine(text: string): { title: string; authors: string[] } {
   const groupStart = findLastGroupStart(text);
   const group = text.slice(groupStart + 1, -1);
   const hasAuthors = groupStart > 0 && !NON_AUTHOR.test(group);

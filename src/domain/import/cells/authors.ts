@@ -43,6 +43,10 @@ function splitUnknownFormat(text: string): string[] {
   const isInverted =
     names.length === 2 &&
     (names.some((name) => !name.includes(' ')) || TRAILING_INITIAL.test(names[1]!));
+  // Some stores put a comma into "Steven D. Levitt" without inverting it.
+  if (isInverted && / [A-Z]\.$/.test(names[0]!)) {
+    return [names.join(' ')];
+  }
   return isInverted ? [reorderName(text)] : names;
 }
 

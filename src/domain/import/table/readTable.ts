@@ -47,6 +47,7 @@ export function* readTable(bytes: Uint8Array, requestedSource: SourceId | null):
   const rows = yield* splitRows(isPadded ? removePadding(body, delimiter) : body, {
     delimiter,
     columnCount: names.length,
+    titleIndex: matchColumns(names, sourceId).title ?? 0,
     isQuoted: isQuoted(header, body),
   });
   if (rows.length === 0) {

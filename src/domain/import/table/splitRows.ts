@@ -17,6 +17,7 @@ export interface TableRow {
 export interface Dialect {
   delimiter: string;
   columnCount: number;
+  titleIndex: number;
   /** False when a quote is an ordinary character. */
   isQuoted: boolean;
 }
@@ -33,35 +34,7 @@ const CHUNK_LENGTH = 64 * 1024;
 /** Each fault can cost a scan to the end of the file, so their number is bounded. */
 const MAX_QUOTE_FAULT_COUNT = 200;
 const MAX_REPAIR_ATTEMPT_COUNT = 100;
-
-/** Parses the records of `text` up to the first one with a quote fault. */
-function parseChunk(text: string, { delimiter, columnCount, isQuoted }: Dialect): Chunk {
-  const chunk: Chunk = { records: [], endOffset: 0, fault: null };
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    fastMode: !isQuoted,
-    step({ data: cells, errors, meta }, parser) {
-      if (errors.length > 0) {
-        chunk.fault = errors[0]!.code === 'MissingQuotes' ? 'openQuote' : 'malformedQuote';
-      } else if (cells.length !== columnCount && cells.length > 1 && cells.some(holdsRow)) {
-        chunk.fault = 'malformedQuote';
-      }
-      if (chunk.fault) {
-        parser.abort();
-      } else {
-        chunk.records.push(cells);
-        chunk.endOffset = meta.cursor;
-      }
-    },
-  });
-  return chunk;
-
-  /** True when a stray quote was closed by one in a later row. */
-  function holdsRow(cell: string): boolean {
-    return cell.includes('\n') && cell.includes(delimiter);
-  }
-}
+const MIN_WIDE_COLUMN_COUNT = 10;
 
 /** Returns the cells of a line that fits the columns once one stray quote is taken as text. */
 function repairLine(line: string, { delimiter, columnCount }: Dialect): string[] | null {
@@ -78,6 +51,52 @@ function repairLine(line: string, { delimiter, columnCount }: Dialect): string[]
   const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
   const isClosed = errors.every((error) => error.code !== 'MissingQuotes');
   return isClosed && data[0]?.length === columnCount ? data[0] : null;
+}
+
+/**
+ * True when the lines of one record are rows of their own, because a stray quote was closed by
+ * another in a later row. In a narrow table, a real multi-line cell can look the same by chance.
+ */
+function holdsSeveralRows(record: string, cells: string[], dialect: Dialect): boolean {
+  const { delimiter, columnCount, titleIndex } = dialect;
+  const isSuspect =
+    columnCount >= MIN_WIDE_COLUMN_COUNT ||
+    cells.length !== columnCount ||
+    cells[titleIndex]!.includes('\n');
+  const [firstLine = '', ...otherLines] = record.replace(/\n$/, '').split('\n');
+  return (
+    isSuspect &&
+    otherLines.every((line) => splitLine(line, delimiter)?.length === columnCount) &&
+    repairLine(firstLine, dialect) !== null
+  );
+}
+
+/** Parses the records of `text` up to the first one with a quote fault. */
+function parseChunk(text: string, dialect: Dialect): Chunk {
+  const chunk: Chunk = { records: [], endOffset: 0, fault: null };
+  Papa.parse<string[]>(text, {
+    delimiter: dialect.delimiter,
+    newline: '\n',
+    fastMode: !dialect.isQuoted,
+    step({ data: cells, errors, meta }, parser) {
+      const isMultiLine = findLineEnd(text, chunk.endOffset) < meta.cursor - 1;
+      if (errors.length > 0) {
+        chunk.fault = errors[0]!.code === 'MissingQuotes' ? 'openQuote' : 'malformedQuote';
+      } else if (
+        isMultiLine &&
+        holdsSeveralRows(text.slice(chunk.endOffset, meta.cursor), cells, dialect)
+      ) {
+        chunk.fault = 'malformedQuote';
+      }
+      if (chunk.fault) {
+        parser.abort();
+      } else {
+        chunk.records.push(cells);
+        chunk.endOffset = meta.cursor;
+      }
+    },
+  });
+  return chunk;
 }
 
 /** Splits `text` into rows. A quote fault costs at most its own row; later rows are still read. */
