@@ -1,11 +1,35 @@
 import type { Annotation, CalendarDate } from '../records';
-import { compareText, hashText } from '../text';
+import { hashText } from '../text';
 
 /** A calendar date begins first in UTC+14. */
 const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
 
-function findMinimum<Item>(items: Item[], compare: (left: Item, right: Item) => number): Item {
-  return items.reduce((minimum, item) => (compare(item, minimum) < 0 ? item : minimum));
+/** Alerts ask for many dates after each edit. Records are immutable, so their hashes are kept. */
+const idHashes = new WeakMap<Annotation, number>();
+
+function getRank(quote: Annotation, dateHash: number): number {
+  let idHash = idHashes.get(quote);
+  if (idHash === undefined) {
+    idHash = hashText(quote.id);
+    idHashes.set(quote, idHash);
+  }
+  // Multiplicative hashing, so that each date orders the quotes differently.
+  return Math.imul(idHash ^ dateHash, 0x9e3779b1);
+}
+
+/** Returns the favourite with the lowest key, or else the quote with it. Ids break ties. */
+function pickLowest(quotes: Annotation[], getKey: (quote: Annotation) => number): Annotation | null {
+  const favorites = quotes.filter((quote) => quote.isFavorite);
+  let lowest: Annotation | null = null;
+  let lowestKey = 0;
+  for (const quote of favorites.length > 0 ? favorites : quotes) {
+    const key = getKey(quote);
+    if (lowest === null || key < lowestKey || (key === lowestKey && quote.id < lowest.id)) {
+      lowest = quote;
+      lowestKey = key;
+    }
+  }
+  return lowest;
 }
 
 /**
@@ -19,32 +43,12 @@ export function getQuoteOfTheDay(
   annotations: ReadonlyMap<string, Annotation>,
   date: CalendarDate,
 ): Annotation | null {
-  const quotes = [...annotations.values()].filter(
-    ({ type, text }) => type === 'quote' && text.trim() !== '',
-  );
-  if (quotes.length === 0) {
-    return null;
-  }
+  const quotes = [...annotations.values()].filter(({ type, text }) => type === 'quote' && text !== '');
   const cutoff = new Date(Date.parse(date) - MAX_UTC_OFFSET_MS).toISOString();
   const earlierQuotes = quotes.filter((quote) => quote.createdAt < cutoff);
-  if (earlierQuotes.length === 0) {
-    return findMinimum(
-      preferFavorites(quotes),
-      (left, right) =>
-        compareText(left.createdAt, right.createdAt) || compareText(left.id, right.id),
-    );
-  }
-  const ranked = preferFavorites(earlierQuotes).map((quote) => ({
-    quote,
-    rank: hashText(`${date}:${quote.id}`),
-  }));
-  return findMinimum(
-    ranked,
-    (left, right) => left.rank - right.rank || compareText(left.quote.id, right.quote.id),
-  ).quote;
-}
-
-function preferFavorites(quotes: Annotation[]): Annotation[] {
-  const favorites = quotes.filter((quote) => quote.isFavorite);
-  return favorites.length > 0 ? favorites : quotes;
+  const dateHash = hashText(date);
+  return (
+    pickLowest(earlierQuotes, (quote) => getRank(quote, dateHash)) ??
+    pickLowest(quotes, (quote) => Date.parse(quote.createdAt))
+  );
 }
