@@ -1,4 +1,7 @@
-"""Last-write-wins, decided for each field."""
+"""Last-write-wins, decided for each field.
+
+`field_timestamps` maps a field to its history: the latest write of each device, the winner last.
+"""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -34,28 +37,36 @@ class Edit:
     values: dict[str, Any]
 
 
-def is_superseded(timestamp: WriteTimestamp, stored: WriteTimestamp) -> bool:
-    # The shift varies with latency, so only the device's own clock orders its writes.
-    if timestamp.device_id == stored.device_id:
-        return timestamp.device_time < stored.device_time
-    return timestamp < stored
+def record_write(history: list[WriteTimestamp], timestamp: WriteTimestamp) -> bool:
+    """Add `timestamp` to `history`, and return whether its write is the winner."""
+    own = next((entry for entry in history if entry.device_id == timestamp.device_id), None)
+    is_own_winner = own is not None and own is history[-1]
+    # The shift varies with latency, so only the device's own clock orders its writes. A write
+    # that arrives again, however late, keeps its first outcome.
+    if own is not None and timestamp.device_time <= own.device_time:
+        return is_own_winner and timestamp.device_time == own.device_time
+
+    is_winner = not history or is_own_winner or timestamp > history[-1]
+    if own is not None:
+        history.remove(own)
+    history.insert(len(history) if is_winner else 0, timestamp)
+    return is_winner
 
 
 def select_winning_values(
     field_timestamps: dict[str, Any], edits: Sequence[Edit]
 ) -> dict[str, Any]:
-    """Return the values of `edits` that win, and record them in `field_timestamps`."""
+    """Return the values of `edits` that win, and record the edits in `field_timestamps`."""
     values = {}
+    creation_entries = field_timestamps.get(CREATION_KEY, [])
     for edit in edits:
         for name, value in edit.values.items():
-            entry = field_timestamps.get(name) or field_timestamps.get(CREATION_KEY)
-            stored = WriteTimestamp(*entry) if entry else None
-            if stored and is_superseded(edit.timestamp, stored):
-                continue
-            values[name] = value
-            is_replay = stored is not None and stored[1:] == edit.timestamp[1:]
-            if not is_replay:
-                field_timestamps[name] = edit.timestamp
+            history = [
+                WriteTimestamp(*entry) for entry in field_timestamps.get(name, creation_entries)
+            ]
+            if record_write(history, edit.timestamp):
+                values[name] = value
+            field_timestamps[name] = history
     return values
 
 
@@ -67,6 +78,6 @@ def create_field_timestamps(edits: Sequence[Edit], *, has_random_id: bool) -> di
     if has_random_id:
         timestamp = timestamp._replace(server_time=0)
     return {
-        CREATION_KEY: timestamp,
-        **{name: edit.timestamp for edit in later_edits for name in edit.values},
+        CREATION_KEY: [timestamp],
+        **{name: [edit.timestamp] for edit in later_edits for name in edit.values},
     }

@@ -1,4 +1,8 @@
 from django.db import models
+from rest_framework import status
+
+from core.errors import ApiError
+from core.limits import MAX_PUSH_BYTES, MAX_PUSH_RECORD_COUNT
 
 
 class RejectionCode(models.TextChoices):
@@ -21,3 +25,12 @@ class RejectionError(Exception):
         super().__init__(f"code={code}, field={field}")
         self.code = code
         self.field = field
+
+
+class PushTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            "too_large",
+            f"A push holds at most {MAX_PUSH_RECORD_COUNT} records and {MAX_PUSH_BYTES} bytes.",
+            status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
+        )

@@ -6,7 +6,7 @@ from core.limits import MAX_PUSH_RECORD_COUNT
 from sync import record_serializers
 from sync.fields import CamelCaseSerializer, CountField
 from sync.models import Tombstone
-from sync.rejections import RejectionCode
+from sync.rejections import PushTooLargeError, RejectionCode
 
 RECORD_TYPES = ["profile", "book", "plan", "log", "annotation", "alertOverride"]
 MAX_SAFE_INTEGER = 2**53 - 1
@@ -37,10 +37,15 @@ class SyncPushSerializer(CamelCaseSerializer):
         max_value=MAX_SAFE_INTEGER, help_text="The device's clock when it sent the request."
     )
     app_version = serializers.CharField(max_length=MAX_APP_VERSION_LENGTH)
-    changes = serializers.ListField(child=SyncChangeSerializer(), max_length=MAX_PUSH_RECORD_COUNT)
-    deletions = serializers.ListField(
-        child=SyncDeletionSerializer(), max_length=MAX_PUSH_RECORD_COUNT
-    )
+    changes = SyncChangeSerializer(many=True)
+    deletions = SyncDeletionSerializer(many=True)
+
+    def to_internal_value(self, data: Any) -> Any:
+        # Counted before the records are validated, so that an oversized push is refused quickly.
+        lists = [data.get("changes"), data.get("deletions")] if isinstance(data, dict) else []
+        if sum(len(items) for items in lists if isinstance(items, list)) > MAX_PUSH_RECORD_COUNT:
+            raise PushTooLargeError
+        return super().to_internal_value(data)
 
     def validate_changes(self, changes: list[dict[str, Any]]) -> list[dict[str, Any]]:
         if len({(change["type"], change["id"]) for change in changes}) < len(changes):

@@ -15,6 +15,7 @@ from core.limits import MAX_PUSH_BYTES
 from core.requests import get_user, validate_input
 from sync.pull import read_page
 from sync.push import apply_push
+from sync.rejections import PushTooLargeError
 from sync.renderers import RecordRenderer
 from sync.serializers import (
     SyncPageSerializer,
@@ -34,11 +35,7 @@ class PushView(APIView):
     def post(self, request: Request) -> Response:
         """Store a device's changes and deletions. Repeating a push is safe."""
         if len(request.body) > MAX_PUSH_BYTES:
-            raise ApiError(
-                "too_large",
-                f"A push holds at most {MAX_PUSH_BYTES} bytes.",
-                status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
-            )
+            raise PushTooLargeError
         push = validate_input(SyncPushSerializer, request.data)
         try:
             rejections = apply_push(cast(Session, request.auth), push)

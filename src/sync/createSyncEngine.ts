@@ -7,7 +7,7 @@ import type { StoredRecord } from '@/state/library/storedRecord';
 import { createDeletionTimer } from './createDeletionTimer';
 import { createPuller } from './createPuller';
 import { markAllFieldsDirty } from './dirtyFields';
-import { getStoredKey, listPendingRecords } from './pendingRecords';
+import { getStoredKey, isRejected, listPendingRecords } from './pendingRecords';
 import { pushChanges, type SyncDependencies } from './pushChanges';
 
 /** Joins the edits of one interaction into one push. */
@@ -168,12 +168,10 @@ export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
       void syncNow();
     },
     async retryRejected() {
-      await updateRecords(
-        ({ rejection, deletedAt }) => rejection && deletedAt === undefined,
-        (stored, timestamp) =>
-          stored.rejection?.code === 'incomplete'
-            ? markAllFieldsDirty(stored, timestamp)
-            : { ...stored, rejection: undefined },
+      await updateRecords(isRejected, (stored, timestamp) =>
+        stored.rejection?.code === 'incomplete'
+          ? markAllFieldsDirty(stored, timestamp)
+          : { ...stored, rejection: undefined },
       );
       return syncNow();
     },

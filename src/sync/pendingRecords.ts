@@ -22,6 +22,10 @@ export function isRemovable(type: RecordType): type is 'book' | 'annotation' {
   return type === 'book' || type === 'annotation';
 }
 
+export function isRejected({ rejection, deletedAt }: StoredRecord): boolean {
+  return rejection !== undefined && deletedAt === undefined;
+}
+
 /** True for an unacknowledged edit or deletion. A book's deletion covers its descendants. */
 export function isPending(records: StoredRecords, stored: StoredRecord): boolean {
   if (stored.deletedAt === undefined) {

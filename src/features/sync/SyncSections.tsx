@@ -9,24 +9,25 @@ import { Banner, Button, Row, Section, StatTile, Text, useToast } from '@/compon
 import { useFormat } from '@/i18n/format';
 import { useAccount, useLibrary } from '@/runtime/hooks';
 import type { StoredRecord } from '@/state/library/storedRecord';
+import { isRejected } from '@/sync/pendingRecords';
 
 import { describeRecords, describeRejection } from './describeRecords';
 import { RecordGroupList } from './RecordGroupList';
 import { useSyncAction } from './useSyncAction';
 
-function usePendingRecords({ isRejected }: { isRejected: boolean }): StoredRecord[] {
+function usePendingRecords(select: (stored: StoredRecord) => boolean): StoredRecord[] {
   const records = useStore(useAccount().sync.status, (status) => status.pendingRecords);
-  return useMemo(
-    () =>
-      records.filter(({ rejection, deletedAt }) => Boolean(rejection && !deletedAt) === isRejected),
-    [isRejected, records],
-  );
+  return useMemo(() => records.filter(select), [records, select]);
+}
+
+function isWaiting(stored: StoredRecord): boolean {
+  return !isRejected(stored);
 }
 
 export function PendingSection(): ReactNode {
   const { t } = useTranslation('sync');
   const { formatNumber } = useFormat();
-  const records = usePendingRecords({ isRejected: false });
+  const records = usePendingRecords(isWaiting);
   const count = records.length;
   return (
     count > 0 && (
@@ -48,7 +49,7 @@ export function PendingSection(): ReactNode {
 export function RejectedSection(): ReactNode {
   const { t } = useTranslation('sync');
   const { t: translateCommon } = useTranslation();
-  const records = usePendingRecords({ isRejected: true });
+  const records = usePendingRecords(isRejected);
   const retryAction = useSyncAction(useAccount().sync.retryRejected);
   return (
     records.length > 0 && (

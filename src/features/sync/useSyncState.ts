@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/runtime/hooks';
 import type { SyncStatus } from '@/sync/createSyncEngine';
+import { isRejected } from '@/sync/pendingRecords';
 import type { Tone } from '@/theme';
 
 export type SyncState = 'synced' | 'syncing' | 'offline' | 'failed' | 'attention';
@@ -24,7 +25,7 @@ function getSyncState(status: SyncStatus): SyncState {
     return status.phase;
   }
   const hasNotice = status.recoveredRecords.length > 0 || status.unreadableCount > 0;
-  if (hasNotice || status.pendingRecords.some(({ rejection }) => rejection)) {
+  if (hasNotice || status.pendingRecords.some(isRejected)) {
     return 'attention';
   }
   // A routine pull changes nothing on screen, so only the first one counts as syncing.

@@ -2,7 +2,7 @@ export default {
   title: 'Sync',
   indicator: 'Sync: {{state}}',
   syncNow: 'Sync now',
-  lastSynced: 'Last synced {{time}}',
+  lastSynced: 'Last sync: {{time}}',
   states: {
     synced: {
       title: 'Up to date',
@@ -22,7 +22,7 @@ export default {
     },
     attention: {
       title: 'Needs a look',
-      message: 'The rest of your library is saved to your account.',
+      message: 'See what happened below. Everything else is saved to your account.',
     },
   },
   results: { succeeded: 'Sync finished', failed: 'Couldn’t sync yet. Your changes are safe.' },
@@ -56,7 +56,7 @@ export default {
   },
   rejected: {
     title: 'Couldn’t be synced',
-    hint: 'These stay on this phone. They sync as soon as you edit them.',
+    hint: 'These stay on this phone, and are sent again when you edit them.',
     reason: '{{records}}: {{reason}}',
     reasons: {
       too_long: '{{field}} is too long. Shorten it to sync.',
