@@ -4231,12 +4231,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SyncChangeRequest'
-          maxItems: 500
         deletions:
           type: array
           items:
             $ref: '#/components/schemas/SyncDeletionRequest'
-          maxItems: 500
       required:
       - appVersion
       - changes
