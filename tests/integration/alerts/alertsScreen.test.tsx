@@ -183,10 +183,11 @@ describe('permission', () => {
       permission: 'undetermined',
       path: 'calendar',
     });
+    await press(/^Tuesday,? 12 January/);
     await openBell(0);
     await press(/^Custom/, 'radio');
     await press('Save');
-    expect(app.listTimes()).toEqual([getTime(TODAY, '19:00')]);
+    expect(app.listTimes()).toEqual([getTime(TOMORROW, '19:00')]);
   });
 
   test('alerts that were set on another phone offer to request it', async () => {
@@ -209,6 +210,7 @@ describe('permission', () => {
       path: 'calendar',
     });
     jest.spyOn(app.services.permissions, 'request').mockResolvedValue('denied');
+    await press(/^Tuesday,? 12 January/);
     await openBell(0);
     await press(/^Custom/, 'radio');
     await press('Save');
