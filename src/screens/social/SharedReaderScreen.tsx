@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { LinkError } from '@/features/sharing/LinkError';
+import { useSharedProfile } from '@/features/sharing/useSharedItems';
+import { ReaderPage } from '@/features/social/ReaderPage';
+import type { ScreenProps } from '@/screens/ScreenProps';
+
+export function SharedReaderScreen({ route }: ScreenProps<'SharedReader'>): ReactNode {
+  const { token } = route.params;
+  const query = useSharedProfile(token);
+  return <ReaderPage query={query} token={token} errorState={<LinkError query={query} />} />;
+}
