@@ -1,7 +1,18 @@
-const { transform, transformIgnorePatterns } = require('./jest.config').projects[0];
+const { transformIgnorePatterns } = require('./jest.config').projects[0];
+
+// React Native's preset rewrites async functions, which `page.evaluate` must receive unchanged.
+const babelOptions = {
+  configFile: false,
+  plugins: [
+    ['module-resolver', { alias: { '@': './src' } }],
+    '@babel/plugin-transform-typescript',
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-modules-commonjs',
+  ],
+};
 
 module.exports = {
-  transform,
+  transform: { '\\.(m?js|ts)$': ['babel-jest', babelOptions] },
   transformIgnorePatterns,
   testMatch: ['<rootDir>/tests/e2e/**/*.test.ts'],
   globalSetup: '<rootDir>/tests/support/startStack.js',

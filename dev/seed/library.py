@@ -136,7 +136,9 @@ def seed_finished_reads(user: User, generator: random.Random) -> None:
 
 def seed_library(demo_user: User) -> None:
     generator = random.Random(1871)
-    Profile.objects.filter(user=demo_user).update(yearly_goal=20)
+    Profile.objects.filter(user=demo_user).update(
+        yearly_goal=20, reminder_time=time(19), quote_time=time(8)
+    )
     seed_current_reads(demo_user, generator)
     seed_finished_reads(demo_user, generator)
     for index, title in enumerate(WANT_TITLES):

@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterAll, jest */
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
@@ -9,6 +9,12 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// A closing sheet runs a 200 ms timer that it never cancels, and that needs the environment.
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise((resolve) => setTimeout(resolve, 250));
+});
 
 // The whole app runs on real timers, so toasts, sync and navigation update it outside `act`.
 const logError = console.error;

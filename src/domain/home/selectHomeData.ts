@@ -15,7 +15,8 @@ export type DaySummary =
   /** `remaining` and `read` are null when the books' units cannot be added up. */
   | { state: 'due' | 'done'; remaining: Total | null; read: Total | null; fraction: number }
   | { state: 'restDay' | 'startsLater'; next: MilestoneItem }
-  | { state: 'noPlan' };
+  /** `overdue`: every plan has passed its last milestone unfinished. */
+  | { state: 'noPlan' | 'overdue' };
 
 export interface HomeData {
   summary: DaySummary;
@@ -57,7 +58,10 @@ function summarizeFreeDay(items: MilestoneItem[]): DaySummary {
   const due = items.filter(({ milestone }) => milestone.state === 'due');
   const [next] = due.sort((left, right) => compareText(left.date, right.date));
   if (!next) {
-    return { state: 'noPlan' };
+    const isOverdue = items.some(
+      ({ milestone }) => milestone.state === 'missed' && !milestone.isArchived,
+    );
+    return { state: isOverdue ? 'overdue' : 'noPlan' };
   }
   const plannedBookIds = new Set(due.map(({ book }) => book.id));
   const hasStarted = items.some(

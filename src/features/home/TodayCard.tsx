@@ -5,6 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Flame from 'lucide-react-native/icons/flame';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
@@ -19,10 +20,11 @@ import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
 import { useTheme } from '@/theme';
 
-const ICONS: Record<'restDay' | 'startsLater' | 'noPlan', LucideIcon> = {
+const ICONS: Record<'restDay' | 'startsLater' | 'noPlan' | 'overdue', LucideIcon> = {
   restDay: Coffee,
   startsLater: CalendarCheck,
   noPlan: CalendarPlus,
+  overdue: Sunrise,
 };
 
 const isUnfinished = (book: Book) => book.status !== 'finished';
@@ -68,8 +70,8 @@ function useSummaryText({ summary, milestones }: HomeData): { title: string; mes
         message: t(`${summary.state}.message`),
       };
     }
-    case 'noPlan':
-      return { title: t('noPlan.title'), message: t('noPlan.message') };
+    default:
+      return { title: t(`${summary.state}.title`), message: t(`${summary.state}.message`) };
   }
 }
 

@@ -26,6 +26,10 @@ export default {
     message: 'Pacemark splits it into small daily milestones.',
     action: 'Plan a book',
   },
+  overdue: {
+    title: 'Ready when you are',
+    message: 'Pick a new finish date and carry on from where you stopped.',
+  },
   streak: '{{count}}-day streak',
   milestones: 'Today’s milestones',
   upNext: 'Up next · {{date}}',

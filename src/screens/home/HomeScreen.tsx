@@ -58,6 +58,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     >
       <ScrollContent>
         {hasBooks ? <TodayCard home={home} /> : <FirstBookPrompt />}
+        <CatchUpCard />
         {listedMilestones.length > 0 && (
           <Section
             title={
@@ -74,7 +75,6 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             </ListGroup>
           </Section>
         )}
-        <CatchUpCard />
         <ClubReplanOffers />
         {home.booksInProgress.length > 0 && <BooksInProgress books={home.booksInProgress} />}
         {home.summary.state === 'noPlan' && <WantListPreview />}

@@ -87,3 +87,9 @@ test('Home rolls over when the date changes', async () => {
 
   expect(await screen.findByText('30 pages to go')).toBeOnTheScreen();
 });
+
+test('a passed finish date is not mistaken for having no plan', async () => {
+  await openHome(addPlan(buildHistory([[-9, 40]]), -9, -2));
+
+  expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
+});
