@@ -1,12 +1,14 @@
 """Links readers' copies to shared entries, and decides what an entry makes public."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Exists, ManyToOneRel, OuterRef
 from djangorestframework_camel_case.util import underscoreize
+from rest_framework.exceptions import ValidationError
 
 from accounts.locks import acquire_transaction_lock
 from accounts.models import User
@@ -17,9 +19,10 @@ from library.models import UserBook
 
 # Matching uses two alternative keys, which one unique constraint cannot express.
 WRITE_LOCK = "catalog-entries"
-EDITION_FIELDS = list(EditionSerializer().fields)
+# Shared, because constructing a serializer costs more than validating with it.
+EDITION_SERIALIZER = EditionSerializer()
 LISTING_FIELDS = [
-    *EDITION_FIELDS,
+    *EDITION_SERIALIZER.fields,
     "is_listed",
     "created_by_id",
     "match_key",
@@ -92,9 +95,10 @@ def delete_unused_entries(entry_ids: list[UUID]) -> None:
 
 def _describe_book(user: User, book: UserBook) -> CatalogBook:
     if book.catalog_submission:
-        submission = EditionSerializer(data=underscoreize(book.catalog_submission))
-        if submission.is_valid():
-            return _build_candidate(user, submission.validated_data, is_listed=True)
+        # An invalid submission lists nothing, and must not fail the rest of the push.
+        with suppress(ValidationError):
+            submission = EDITION_SERIALIZER.run_validation(underscoreize(book.catalog_submission))
+            return _build_candidate(user, submission, is_listed=True)
     edition = {"title": book.title, "authors": book.authors[:1], "isbn": book.isbn}
     return _build_candidate(user, edition, is_listed=False)
 
