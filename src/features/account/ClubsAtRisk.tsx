@@ -23,7 +23,7 @@ export function ClubsAtRisk({ clubs }: { clubs: Schemas['ClubSummary'][] }): Rea
             tone="warning"
             title={name}
             subtitle={t('deletion.otherMembers', { count: memberCount - 1 })}
-            onPress={() => navigation.navigate('Club', { clubId: id })}
+            onPress={() => navigation.navigate('Club', { clubId: id, tab: 'members' })}
           />
         ))}
       </ListGroup>
