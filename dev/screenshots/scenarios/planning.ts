@@ -93,6 +93,10 @@ export default {
     await openLibrary(phone, library, `books/${bookId}`);
     await phone.waitForText('On track');
     await capture('book-plan-on-track');
+    await phone.page
+      .getByRole('button', { name: /read to page/ })
+      .first()
+      .click();
     await scrollToText(phone, 'Track by');
     await capture('book-plan-milestones');
     await phone.press(/^Take a break/);
@@ -111,6 +115,17 @@ export default {
     await scrollToText(phone, 'George Eliot');
     await phone.waitForText('Resume reading');
     await capture('book-plan-paused');
+    await phone.advanceDays(5);
+    await phone.press('Resume reading');
+    await capture('replan-resume');
+    await dismissSheet(phone);
+    await phone.press('More options');
+    await phone.press('Change status');
+    await phone.press(/^Did not finish/);
+    await phone.waitForText('Back to reading');
+    await capture('book-plan-abandoned');
+    await phone.openLink(`books/${bookId}/plan`);
+    await capture('plan-editor-finished-book');
   },
 
   async log(phone, capture) {

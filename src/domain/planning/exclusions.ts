@@ -78,7 +78,8 @@ export interface DateRange {
   last: CalendarDate;
 }
 
-export type BreakStrategy = 'keepDate' | 'keepPace';
+/** The strategies that apply to any plan, and so to several at once. */
+export type BatchStrategy = 'keepDate' | 'keepPace';
 
 /** Lists the possible schedules with `range` excluded. A plan outside `range` has none. */
 export function listBreakOptions(
@@ -106,7 +107,7 @@ export function listBreakOptions(
 export function takeBreak(
   bookIds: readonly string[],
   range: DateRange,
-  strategy: BreakStrategy,
+  strategy: BatchStrategy,
 ): BuildChanges {
   return (data, context) =>
     bookIds.flatMap((bookId) => {

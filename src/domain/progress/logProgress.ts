@@ -4,7 +4,7 @@ import type { Book, CalendarDate, Instant, ProgressLog } from '../records';
 import { applyLogs, getLastLogDate, hasAnyLog, listCurrentLogs } from './logs';
 import { applyScale, type Scale } from './units';
 
-export function isValidProgress(value: number, total: number): boolean {
+function isValidProgress(value: number, total: number): boolean {
   return Number.isInteger(value) && value >= 0 && value <= total;
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListGroup, SegmentedControl, Text } from '@/components';
-import type { BreakStrategy } from '@/domain/planning/exclusions';
+import type { BatchStrategy } from '@/domain/planning/exclusions';
 import { chooseReplanOption, type ReplanOption } from '@/domain/planning/replan';
 import type { Book } from '@/domain/records';
 import { BookRow } from '@/features/common/BookRow';
@@ -18,8 +18,8 @@ export interface BookOptions {
 
 interface BatchPreviewProps {
   books: BookOptions[];
-  strategy: BreakStrategy;
-  onChange(strategy: BreakStrategy): void;
+  strategy: BatchStrategy;
+  onChange(strategy: BatchStrategy): void;
 }
 
 /** One choice between date and pace, with its outcome for each book. */

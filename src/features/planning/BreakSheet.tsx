@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/components';
 import { addDays, countDaysBetween } from '@/domain/dates';
-import { type BreakStrategy, listBreakOptions, takeBreak } from '@/domain/planning/exclusions';
+import { type BatchStrategy, listBreakOptions, takeBreak } from '@/domain/planning/exclusions';
 import { getLatestEndDate } from '@/domain/planning/readingDays';
 import { DateRow } from '@/features/common/PickerRow';
 import { useUndoableCommit } from '@/features/progress/useUndoableCommit';
@@ -34,7 +34,7 @@ function BreakForm({ bookId, onDone }: { bookId?: string; onDone(): void }): Rea
   const [plannedBooks, freezeBooks] = useFreezable(usePlannedBooks());
   const [first, setFirst] = useState(today);
   const [dayCount, setDayCount] = useState(7);
-  const [strategy, setStrategy] = useState<BreakStrategy>('keepPace');
+  const [strategy, setStrategy] = useState<BatchStrategy>('keepPace');
 
   const range = { first, last: addDays(first, dayCount - 1) };
   const books = plannedBooks

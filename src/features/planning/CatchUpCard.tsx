@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, IconTile, Row, Sheet, Text } from '@/components';
-import type { BreakStrategy } from '@/domain/planning/exclusions';
+import type { BatchStrategy } from '@/domain/planning/exclusions';
 import { listReplanOptions, type PlannedBook, replanBooks } from '@/domain/planning/replan';
 import { useSheet } from '@/features/common/useSheet';
 import { useUndoableCommit } from '@/features/progress/useUndoableCommit';
@@ -20,7 +20,7 @@ function ReplanAllForm(props: { behindBooks: PlannedBook[]; onDone(): void }): R
   const today = useToday();
   const commit = useUndoableCommit();
   const [behindBooks, freezeBooks] = useFreezable(props.behindBooks);
-  const [strategy, setStrategy] = useState<BreakStrategy>('keepDate');
+  const [strategy, setStrategy] = useState<BatchStrategy>('keepDate');
   const count = behindBooks.length;
   const books = behindBooks.map((records) => ({
     book: records.book,
