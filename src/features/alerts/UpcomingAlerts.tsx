@@ -67,8 +67,7 @@ function AlertRow(props: {
   return (
     <ListRow
       title={title}
-      subtitle={isOnTheDay ? detail : t('notification.dateBody', { day, detail })}
-      value={time}
+      subtitle={t(isOnTheDay ? 'upcoming.row' : 'upcoming.earlyRow', { time, detail, day })}
       leading={
         subject.kind === 'club' ? (
           <IconTile icon={Users} tone="info" size={COVER_WIDTH} />

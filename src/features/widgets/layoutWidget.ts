@@ -55,7 +55,7 @@ const PADDING = spacing.lg;
 const ROW_HEIGHT = 48;
 const ROW_GAP = spacing.md;
 const COVER_WIDTH = 32;
-const MIN_WIDTH_FOR_TWO_COLUMNS = 250;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 220;
 const MIN_HEIGHT_FOR_ILLUSTRATION = 104;
 const QUOTE_FONT_SIZES = [26, 22, 19, 17, 15];
 

@@ -12,7 +12,7 @@ export default {
     lastMilestone: 'Read to the end',
     start: 'Your plan starts',
     finish: 'Finish date',
-    event: '{{time}} · {{club}}',
+    event: '{{club}} at {{time}}',
     readStart: 'Starts · {{club}}',
     readEnd: 'Ends · {{club}}',
     quote: 'Quote of the day',
@@ -45,6 +45,8 @@ export default {
   },
   upcoming: {
     title: 'Coming up',
+    row: '{{time}} · {{detail}}',
+    earlyRow: '{{time}} · {{detail}} ({{day}})',
     more: 'Later alerts appear here as these pass.',
     emptyTitle: 'No alerts coming up',
     emptyOff: 'Turn on reminders, or tap the bell beside any date in your calendar.',

@@ -194,7 +194,7 @@ describe('reconciling', () => {
     await waitUntilIdle();
     expect(notifications.pending[0]).toMatchObject({
       title: 'January meeting',
-      body: 'Today: 18:30 · Slow Classics',
+      body: 'Today: Slow Classics at 18:30',
       path: 'clubs/club-1',
     });
   });
