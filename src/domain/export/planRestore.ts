@@ -54,6 +54,11 @@ export function* planRestore(
   const isSameAccount = backup.profile.id === data.profile.id;
   const bookIds = createRestoredIds(data.books.keys(), createId);
   const annotationIds = createRestoredIds(data.annotations.keys(), createId);
+  const storedTexts = new Set(
+    [...data.annotations.values()]
+      .filter(({ text }) => text !== '')
+      .map(({ bookId, text }) => bookId + text),
+  );
   const libraryLogIds = [...data.logsByBookId.values()].flat().map((log) => log.id);
   const storedLogLineages = new Set(libraryLogIds.map(getLineage));
   const logIds = createRestoredIds(libraryLogIds, createId);
@@ -114,7 +119,9 @@ export function* planRestore(
 
   function restoreAnnotation(annotation: Annotation): void {
     const bookId = targetIds.get(annotation.bookId);
-    if (!bookId || annotationIds.has(annotation.id)) {
+    const isRepeated =
+      !relatedIds.has(annotation.bookId) && storedTexts.has(bookId + annotation.text);
+    if (!bookId || annotationIds.has(annotation.id) || isRepeated) {
       return;
     }
     const imageMediaId = restoreMediaId(annotation.imageMediaId);

@@ -4,7 +4,7 @@ import { compareText } from '../text';
 import { parseAuthors, removeContributors } from './cells/authors';
 import { type DateOrder, type ParsedDate, splitDateRanges } from './cells/dates';
 import { parseCount, parseIsbn, parseRating } from './cells/numbers';
-import { findShelfStatus, parseCollections, parseShelf, type Shelf } from './cells/shelves';
+import { isBuiltInShelf, parseCollections, parseShelf, type Shelf } from './cells/shelves';
 import { cleanLine, convertHtmlToText, splitList, unescapeFormula } from './cells/text';
 import { memoize } from './memoize';
 import type { Read, WarningCode } from './rows';
@@ -50,7 +50,7 @@ export function createCellReaders({
   const otherNameFormat = nameFormat === 'single' ? 'list' : nameFormat;
   const parseAuthorCell = memoize((text) => parseAuthors(unescapeFormula(text), nameFormat));
   const parseTagCell = memoize((text) =>
-    splitList(unescapeFormula(text)).filter((tag) => findShelfStatus(tag) === null),
+    splitList(unescapeFormula(text)).filter((tag) => !isBuiltInShelf(tag)),
   );
 
   function createNumberReader(parse: typeof parseCount, code: WarningCode) {

@@ -40,7 +40,9 @@ export function* parseRows(
   }
   const source = SOURCES[table.sourceId];
   const parseDateOnce = memoize(parseDate);
-  const parseReadCount = memoize((text) => (text === '' ? null : (parseCount(text) ?? 0)));
+  const parseReadCount = memoize((text) =>
+    /^0(\.0+)?$/.test(text) ? 0 : (parseCount(text) ?? null),
+  );
   const dateOrder =
     chosenDateOrder ??
     (yield* scaleProgress(detectDateOrder(table.rows, columns, parseDateOnce), 0, 0.2));

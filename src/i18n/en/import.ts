@@ -5,7 +5,7 @@ export default {
   source: {
     heading: 'Where are your books?',
     message: 'The file is read on your phone, and you see everything before it’s added.',
-    detectHint: 'Already have the file? Choose it and we’ll recognise the app.',
+    detectHint: 'Already have the file? Just choose it.',
   },
   sources: {
     goodreads: {
@@ -180,7 +180,7 @@ export default {
     },
     noPageCount: 'no page count',
     importAnyway: 'Import anyway',
-    duplicatesHint: 'Your existing books never change. Switch one on to import it anyway.',
+    duplicatesHint: 'Switch a duplicate on to import it anyway.',
     submit_one: 'Import {{count, number}} book',
     submit_other: 'Import {{count, number}} books',
     encodingTitle: 'Some letters couldn’t be read',
@@ -219,7 +219,7 @@ export default {
       'You stopped early. Choose the same file again to add the rest; nothing is added twice.',
     failed:
       'Your phone couldn’t save everything. Free some space and choose the same file again; nothing is added twice.',
-    reasons: 'Why some were skipped',
+    reasons: 'Skipped, by reason',
     skippedRows: 'Skipped rows',
     openLibrary: 'Go to your library',
     planTitle: 'Pick up where you left off',

@@ -48,7 +48,12 @@ const STATUSES_BY_KEYWORD = new Map(
   SHELF_NAMES.flatMap(([status, names]) => names.map((name) => [toKeyword(name), status] as const)),
 );
 
-export function findShelfStatus(name: string): DisplayStatus | null {
+/** Goodreads repeats these among the tags of a book. */
+export function isBuiltInShelf(name: string): boolean {
+  return /^(?:to-read|currently-reading|read|did-not-finish)$/i.test(name);
+}
+
+function findShelfStatus(name: string): DisplayStatus | null {
   return STATUSES_BY_KEYWORD.get(toKeyword(name)) ?? null;
 }
 

@@ -45,7 +45,8 @@ export function* readTable(bytes: Uint8Array, requestedSource: SourceId | null):
   const isPadded = names.length > 1 && line.split(`${delimiter} `).length >= names.length;
   const body = text.slice(header.endOffset);
   const rows = yield* splitRows(isPadded ? removePadding(body, delimiter) : body, {
-    delimiter,
+    // In a plain list of titles, a comma is part of a title.
+    delimiter: names.length === 1 ? '\t' : delimiter,
     columnCount: names.length,
     titleIndex: matchColumns(names, sourceId).title ?? 0,
     isQuoted: isQuoted(header, body),

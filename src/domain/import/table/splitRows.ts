@@ -34,10 +34,14 @@ const CHUNK_LENGTH = 64 * 1024;
 /** Each fault can cost a scan to the end of the file, so their number is bounded. */
 const MAX_QUOTE_FAULT_COUNT = 200;
 const MAX_REPAIR_ATTEMPT_COUNT = 100;
+const MAX_REPAIR_LINE_LENGTH = 250_000;
 const MIN_WIDE_COLUMN_COUNT = 10;
 
 /** Returns the cells of a line that fits the columns once one stray quote is taken as text. */
 function repairLine(line: string, { delimiter, columnCount }: Dialect): string[] | null {
+  if (line.length > MAX_REPAIR_LINE_LENGTH) {
+    return null;
+  }
   const openingQuotes = [...line.matchAll(new RegExp(`(?:^|[${delimiter}])"`, 'g'))];
   for (const match of openingQuotes.slice(0, MAX_REPAIR_ATTEMPT_COUNT)) {
     // A quote that follows a space does not open a quoted cell.
