@@ -1,4 +1,4 @@
-const CLUB_LINK = /:\/\/(?:[^\s/]+\/)?(club|invite)\/([\w-]+)/;
+const CLUB_LINK = /\/(club|invite)\/([\w-]+)/;
 
 export type ClubLink = { slug: string } | { token: string };
 
