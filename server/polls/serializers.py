@@ -15,6 +15,7 @@ from polls.limits import (
     MIN_OPTION_COUNT,
 )
 from polls.models import PollOption
+from social.serializers import ReaderSerializer
 
 REQUIRED_FIELDS_BY_KIND: dict[str, list[str]] = {
     PollOption.Kind.TEXT: ["label"],
@@ -74,6 +75,7 @@ class PollSerializer(serializers.Serializer):
 
     id = serializers.UUIDField()
     club = PollClubSerializer(allow_null=True)
+    author = ReaderSerializer(source="owner.profile", required=False)
     question = serializers.CharField()
     closes_at = serializers.DateTimeField()
     is_closed = serializers.BooleanField()

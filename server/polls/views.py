@@ -21,7 +21,8 @@ from polls.serializers import NewPollSerializer, PollChoiceSerializer, PollSeria
 
 
 def list_polls(user: User) -> QuerySet[Poll]:
-    return Poll.objects.visible_to(user).with_options().with_viewer_state(user)
+    polls = Poll.objects.visible_to(user).select_related("owner__profile")
+    return polls.with_options().with_viewer_state(user)
 
 
 def create_poll_response(user: User, poll_id: UUID, code: int = status.HTTP_200_OK) -> Response:
