@@ -3192,6 +3192,8 @@ components:
           allOf:
           - $ref: '#/components/schemas/PollClub'
           nullable: true
+        author:
+          $ref: '#/components/schemas/Reader'
         question:
           type: string
         closesAt:
