@@ -1,4 +1,4 @@
-import { putRecord } from '@/domain/changes';
+import { putRecord, removeRecord } from '@/domain/changes';
 import type { Annotation } from '@/domain/records';
 
 import type { Phone } from '../../browser/Phone';
@@ -77,6 +77,20 @@ export default {
     await capture('annotations-filtered');
     await phone.type('Search annotations', 'whale');
     await capture('annotations-no-match');
+  },
+  async quoteOfTheDay(phone, capture) {
+    await openDemoOffline(phone);
+    await phone.page.getByRole('button', { name: /^Quote of the day/ }).focus();
+    await capture('home-quote');
+    const annotationIds = await phone.page.evaluate(async () => {
+      const account = await window.pacemark.runtime.session.restore();
+      return [...account!.library.store.getState().annotations.keys()];
+    });
+    await phone.commit(annotationIds.map((id) => removeRecord('annotation', id)));
+    await phone.page.getByRole('button', { name: 'Import highlights' }).focus();
+    await capture('home-quote-empty');
+    await phone.openLink(`books/${(await phone.findBook('Walden')).id}?tab=annotations`);
+    await capture('book-annotations-empty');
   },
   async empty(phone, capture) {
     await phone.signIn(EMPTY_EMAIL);

@@ -44,7 +44,7 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
   });
 
   useEffect(() => {
-    if (!playback || !file.data) {
+    if (!playback || !file.uri) {
       return undefined;
     }
     let isCurrent = true;
@@ -53,13 +53,13 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
       setPositionMs(0);
     }
     audioPlayer
-      .play(file.data, playback.startMs, { onProgress: setPositionMs, onEnd: handleEnd })
+      .play(file.uri, playback.startMs, { onProgress: setPositionMs, onEnd: handleEnd })
       .catch(() => isCurrent && handleFailure());
     return () => {
       isCurrent = false;
       audioPlayer.stop().catch(() => undefined);
     };
-  }, [audioPlayer, file.data, playback]);
+  }, [audioPlayer, file.uri, playback]);
 
   function rewind(): void {
     const startMs = Math.max(0, positionMs - REWIND_SECONDS * 1000);
@@ -74,8 +74,8 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
           variant="primary"
           icon={playback ? Pause : Play}
           label={t(playback ? 'audio.pause' : 'audio.play')}
-          isPending={file.isPending}
-          disabled={file.isError}
+          isPending={file.uri === null && !file.isUnavailable}
+          disabled={file.uri === null}
           onPress={() => setPlayback(playback ? null : { startMs: positionMs })}
         />
         <Column fill gap="sm" style={styles.progress}>
@@ -83,7 +83,7 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
             label={t('audio.position')}
             fraction={positionMs / Math.max(1, recording.durationMs)}
           />
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption">
             {`${formatDuration(positionMs)} / ${formatDuration(recording.durationMs)}`}
           </Text>
         </Column>
@@ -97,7 +97,7 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
           {trailing}
         </Row>
       </Row>
-      {file.isError && (
+      {file.isUnavailable && (
         <Text variant="small" color="textMuted">
           {t('audio.unavailable')}
         </Text>

@@ -79,14 +79,14 @@ export function ZoomablePhoto({ mediaId, width, height, action }: ZoomablePhotoP
 
   return (
     <View style={[styles.frame, { height }]}>
-      {file.data ? (
+      {file.uri ? (
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <Animated.View style={[StyleSheet.absoluteFill, transform]}>
               <Image
                 accessible
                 aria-label={t('image.label')}
-                source={{ uri: file.data }}
+                source={{ uri: file.uri }}
                 resizeMode="contain"
                 // By default Android decodes at the size of the frame, which blurs when zoomed.
                 resizeMethod="scale"
@@ -95,7 +95,7 @@ export function ZoomablePhoto({ mediaId, width, height, action }: ZoomablePhotoP
             </Animated.View>
           </View>
         </GestureDetector>
-      ) : file.isError ? (
+      ) : file.isUnavailable ? (
         <Column align="center" gap="sm" style={styles.message}>
           <ImageOff size={24} color={colors.textMuted} />
           <Text variant="small" color="textMuted" align="center">
@@ -106,7 +106,7 @@ export function ZoomablePhoto({ mediaId, width, height, action }: ZoomablePhotoP
         <ActivityIndicator color={colors.textMuted} />
       )}
       <Row gap="sm" style={styles.buttons}>
-        {file.isSuccess && (
+        {file.uri !== null && (
           <IconButton
             icon={isZoomed ? ZoomOut : ZoomIn}
             label={t(isZoomed ? 'image.zoomOut' : 'image.zoomIn')}

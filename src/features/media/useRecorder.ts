@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,11 +20,12 @@ export interface Recorder {
   stop(): Promise<void>;
 }
 
-/** A recording also ends, and is kept, at the time limit and when the app leaves the foreground. */
+/** A recording also ends, and is kept, at the time limit and when its screen is out of view. */
 export function useRecorder(onRecord: (recording: Recording) => void): Recorder {
   const { t } = useTranslation('media');
   const { audioRecorder, permissions, lifecycle } = useServices();
   const { media } = useAccount();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [phase, setPhase] = useState<Recorder['phase']>('idle');
   const [progress] = useState(() => createEmitter<RecordingProgress>());
@@ -93,17 +95,21 @@ export function useRecorder(onRecord: (recording: Recording) => void): Recorder 
     }
   }
 
-  const stopInBackground = useEffectEvent((isForeground: boolean) => isForeground || stop());
+  const stopOutOfView = useEffectEvent(stop);
+  useEffect(() => navigation.addListener('blur', () => stopOutOfView()), [navigation]);
+  useEffect(
+    () => lifecycle.subscribe((isForeground) => isForeground || stopOutOfView()),
+    [lifecycle],
+  );
+
   const discardOnClose = useEffectEvent(discard);
   useEffect(() => {
     isClosed.current = false;
-    const unsubscribe = lifecycle.subscribe((isForeground) => stopInBackground(isForeground));
     return () => {
       isClosed.current = true;
-      unsubscribe();
       void discardOnClose();
     };
-  }, [lifecycle]);
+  }, []);
 
   return { phase, subscribeToProgress: progress.subscribe, start, stop };
 }

@@ -170,6 +170,16 @@ describe('a recording', () => {
     expect(await screen.findByText('0:00 / 0:07')).toBeOnTheScreen();
   });
 
+  test('stops and is kept when another screen opens', async () => {
+    const editor = await openEditor();
+    await editor.recordUntil(7_000);
+
+    await editor.openLink('annotations');
+    await press('Back');
+
+    expect(await screen.findByText('0:00 / 0:07')).toBeOnTheScreen();
+  });
+
   test('releases the microphone when the editor is discarded', async () => {
     const editor = await openEditor();
     await editor.recordUntil(7_000);

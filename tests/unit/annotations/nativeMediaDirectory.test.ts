@@ -21,6 +21,7 @@ jest.mock('react-native-blob-util', () => ({
     dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
     exists: async (path: string) => mockPaths.has(path),
     unlink: async (path: string) => mockPaths.delete(path),
+    cp: async (from: string, to: string) => mockPaths.has(from) && mockPaths.add(to),
     mv: async (from: string, to: string) => mockPaths.delete(from) && mockPaths.add(to),
     mkdir: async (path: string) =>
       mockPaths.has(path) ? Promise.reject(new Error('EEXIST')) : mockPaths.add(path),

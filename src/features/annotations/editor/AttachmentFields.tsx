@@ -24,7 +24,7 @@ const PHOTO_HEIGHT_RATIO = 0.24;
 interface AttachmentFieldsProps {
   form: AnnotationForm;
   recorder: Recorder;
-  /** The text field. Attachments show above it, and the buttons that add them below. */
+  /** The text field. Attachments show above it, and the controls that add them below. */
   children: ReactNode;
 }
 
@@ -65,7 +65,6 @@ export function AttachmentFields({ form, recorder, children }: AttachmentFieldsP
           <RejectedUploadNotice mediaId={imageMediaId} />
         </>
       ) : null}
-      {isRecording && <RecorderCard recorder={recorder} />}
       {recording && !isRecording && (
         <RecordingPlayer
           key={recording.mediaId}
@@ -81,6 +80,7 @@ export function AttachmentFields({ form, recorder, children }: AttachmentFieldsP
         />
       )}
       {children}
+      {isRecording && <RecorderCard recorder={recorder} />}
       {(!imageMediaId || canRecord) && (
         <Row wrap gap="sm">
           {!imageMediaId && (

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { getCoverDesign, MotifShapes } from '@/components';
 import { fonts } from '@/theme';
@@ -17,12 +17,23 @@ const MOTIF_ASPECT_RATIO = 200 / 150;
 /** Takes the colours and the motif of the book's generated cover. */
 export function CoverTemplate(props: TemplateProps): ReactNode {
   const { text, book, pageLabel, caption, colors, isStory, onTruncate } = props;
+  const gradientId = useId();
   const motifWidth = CARD_SIZES.square.width * (isStory ? 0.7 : 0.56);
   return (
     <View style={[styles.card, isStory && styles.story]}>
       <View style={styles.motif}>
         <Svg width={motifWidth} height={motifWidth / MOTIF_ASPECT_RATIO} viewBox={MOTIF_VIEW_BOX}>
-          <MotifShapes motif={getCoverDesign(book).motif} color={colors.accent} />
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+              <Stop offset="0" stopColor={colors.background} />
+              <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <G opacity={0.18}>
+            <MotifShapes motif={getCoverDesign(book).motif} color={colors.accent} />
+          </G>
+          {/* Fades out the motifs that run off the left edge of a cover. */}
+          <Rect x={-2} y={150} width={110} height={150} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
       <View style={styles.opening}>
@@ -33,7 +44,7 @@ export function CoverTemplate(props: TemplateProps): ReactNode {
       <FittedText
         text={text}
         color={colors.text}
-        maxFontSize={isStory ? 64 : 56}
+        maxFontSize={isStory ? 84 : 72}
         lineHeightRatio={1.24}
         verticalAlign="flex-start"
         style={styles.text}
@@ -57,7 +68,7 @@ export function CoverTemplate(props: TemplateProps): ReactNode {
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 44, paddingVertical: 38 },
   story: { paddingTop: 120, paddingBottom: 120 },
-  motif: { position: 'absolute', right: 0, bottom: 0, opacity: 0.14 },
+  motif: { position: 'absolute', right: 0, bottom: 0 },
   opening: { height: 60 },
   quotationMark: {
     position: 'absolute',

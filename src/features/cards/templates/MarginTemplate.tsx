@@ -30,7 +30,7 @@ export function MarginTemplate(props: TemplateProps): ReactNode {
           text={text}
           color={colors.text}
           highlightColor={colors.accent}
-          maxFontSize={isStory ? 52 : 44}
+          maxFontSize={isStory ? 64 : 56}
           lineHeightRatio={1.48}
           verticalAlign="flex-start"
           style={styles.text}

@@ -25,7 +25,7 @@ export function PaperTemplate(props: TemplateProps): ReactNode {
         <FittedText
           text={text}
           color={colors.text}
-          maxFontSize={isStory ? 52 : 44}
+          maxFontSize={isStory ? 64 : 56}
           lineHeightRatio={1.3}
           verticalAlign="center"
           style={styles.text}

@@ -32,19 +32,30 @@ export const audioRecorder: AudioRecorder = {
   },
 };
 
+let lastPlayerCommand: Promise<unknown> = Promise.resolve();
+
+/** The library runs player commands concurrently, so a stop could overtake the next start. */
+function enqueuePlayerCommand(command: () => Promise<void>): Promise<void> {
+  const result = lastPlayerCommand.then(command);
+  lastPlayerCommand = result.catch(() => undefined);
+  return result;
+}
+
 export const audioPlayer: AudioPlayer = {
-  async play(uri, positionMs, listener) {
-    Sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
-    Sound.addPlaybackEndListener(() => listener.onEnd());
-    await Sound.startPlayer(uri);
-    if (positionMs > 0) {
-      await Sound.seekToPlayer(positionMs);
-    }
-    Sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition));
-  },
-  async stop() {
-    Sound.removePlayBackListener();
-    Sound.removePlaybackEndListener();
-    await Sound.stopPlayer();
-  },
+  play: (uri, positionMs, listener) =>
+    enqueuePlayerCommand(async () => {
+      Sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
+      Sound.addPlaybackEndListener(() => listener.onEnd());
+      await Sound.startPlayer(uri);
+      if (positionMs > 0) {
+        await Sound.seekToPlayer(positionMs);
+      }
+      Sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition));
+    }),
+  stop: () =>
+    enqueuePlayerCommand(async () => {
+      Sound.removePlayBackListener();
+      Sound.removePlaybackEndListener();
+      await Sound.stopPlayer();
+    }),
 };

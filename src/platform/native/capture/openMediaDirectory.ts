@@ -34,15 +34,15 @@ export function openMediaDirectory(directoryName: string): MediaDirectory {
     return creation;
   }
 
-  async function importFile(sourceUri: string, fileName: string): Promise<void> {
-    await createDirectory();
-    await fs.mv(getPath(sourceUri), getFilePath(fileName));
-  }
-
   return {
-    importFile,
     removeFile: (fileName) => removePath(getFilePath(fileName)),
     removeAllFiles: () => removePath(directoryPath),
+    async importFile(sourceUri, fileName) {
+      await createDirectory();
+      // On Android `mv` cannot cross volumes, and a captured view may be in the external cache.
+      await fs.cp(getPath(sourceUri), getFilePath(fileName));
+      await removePath(getPath(sourceUri));
+    },
     async listFiles() {
       const files = (await fs.exists(directoryPath)) ? await fs.lstat(directoryPath) : [];
       return files.map((file) => ({
@@ -71,7 +71,8 @@ export function openMediaDirectory(directoryName: string): MediaDirectory {
       try {
         const { status } = (await task).info();
         if (status === 200) {
-          await importFile(path, fileName);
+          await createDirectory();
+          await fs.mv(path, getFilePath(fileName));
         }
         return status;
       } finally {
