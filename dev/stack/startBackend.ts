@@ -5,6 +5,8 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import axios from 'axios';
+
 import {
   findPython,
   PrerequisiteError,
@@ -81,7 +83,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
         ...processOptions,
         stdio: ['ignore', 'inherit', 'inherit'],
       });
-      await waitUntil('the server', async () => (await fetch(`${serverUrl}/api/v1/health`)).ok);
+      await waitUntil('the server', () => axios.get(`${serverUrl}/api/v1/health`));
     },
     async stopServer(signal = 'SIGTERM') {
       if (server?.exitCode === null && server.kill(signal)) {

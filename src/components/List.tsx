@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radii, spacing, type Tone, useTheme } from '@/theme';
 
 import { IconTile } from './Badge';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface ListItemFrameProps {
   index: number;
@@ -50,38 +52,47 @@ export interface ListRowProps {
   tone?: Tone;
   /** A cover or an avatar. It also makes the title bold. */
   leading?: ReactNode;
+  /** A badge or a rating. It replaces the chevron. */
+  badge?: ReactNode;
   /** Replaces the chevron. It lies outside the pressable area, so it can be a button. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, value, icon, tone, leading, trailing, onPress } = props;
+  const { title, subtitle, value, icon, tone, leading, badge, trailing, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  // Large text leaves no room beside the title, so the value and a badge move below it.
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={32} />)}
+      {leading ?? (icon && !isStacked && <IconTile icon={icon} tone={tone} size={32} />)}
       <Column fill>
         <Text
           variant={leading ? 'bodyStrong' : 'bodyMedium'}
           color={tone === 'error' ? 'error' : 'text'}
-          numberOfLines={2}
+          numberOfLines={isStacked ? 4 : 2}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textMuted" numberOfLines={4}>
+          <Text variant="small" color="textMuted" numberOfLines={isStacked ? 8 : 4}>
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && value ? <Text color="textMuted">{value}</Text> : null}
+        {isStacked && badge ? <Row>{badge}</Row> : null}
       </Column>
-      {value ? (
+      {!isStacked && value ? (
         <Text color="textMuted" align="right" numberOfLines={3} style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {onPress && trailing === undefined && <ChevronRight size={18} color={colors.textMuted} />}
+      {!isStacked && badge}
+      {onPress && trailing === undefined && !badge && (
+        <ChevronRight size={18} color={colors.textMuted} />
+      )}
     </>
   );
   return (

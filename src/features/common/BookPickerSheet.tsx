@@ -42,7 +42,7 @@ function BookPicker({ onPick, filter }: PickerProps): ReactNode {
           <BookRow
             key={book.id}
             book={book}
-            trailing={<StatusBadge book={book} />}
+            badge={<StatusBadge book={book} />}
             onPress={() => onPick(book)}
           />
         ))}

@@ -74,7 +74,7 @@ export function LibraryRow({ book }: { book: Book }): ReactNode {
       book={book}
       subtitle={[book.authors[0], fact].filter(Boolean).join(' · ')}
       value={book.status === 'reading' ? format.formatAmount(percent, 'percent') : undefined}
-      trailing={book.rating === null ? undefined : <RatingStars rating={book.rating} size={12} />}
+      badge={book.rating === null ? undefined : <RatingStars rating={book.rating} size={12} />}
       onPress={() => navigation.navigate('Book', { bookId: book.id })}
     />
   );
