@@ -145,11 +145,16 @@ export function createCellReaders({
       if (ranges === '') {
         return latest;
       }
-      const reads = splitDateRanges(ranges).flatMap((range) => readRange(...range));
+      const rangeTexts = splitDateRanges(ranges);
+      if (rangeTexts.length > MAX_READ_COUNT) {
+        warn('cellTooLong', ranges);
+        return latest;
+      }
+      const reads = rangeTexts.flatMap((range) => readRange(...range));
       const unlisted = latest.filter(
         (read) => !reads.some(({ finishedAt }) => finishedAt === read.finishedAt),
       );
-      return [...reads, ...unlisted].sort(compareReads).slice(-MAX_READ_COUNT);
+      return [...reads, ...unlisted].sort(compareReads);
     },
     readTags(text, shelfTags) {
       const tags = parseTagCell(text);

@@ -11,7 +11,7 @@ import type { LibraryData } from '@/domain/records';
 import { updateLibraryData } from '@/state/library/updateLibraryData';
 
 import { catchRefusal, encodeText } from '../../support/importFiles';
-import { buildBook, buildLibraryData, indexById } from '../../support/records';
+import { buildAnnotation, buildBook, buildLibraryData, indexById } from '../../support/records';
 
 const VERSION_1_TEXT = readFileSync(path.join(__dirname, '../../fixtures/backup-v1.json'), 'utf8');
 
@@ -177,5 +177,13 @@ describe('a restore into another account', () => {
       { ...backup, books: [savedBook] },
     );
     expect(records).toMatchObject([{ type: 'annotation', record: { bookId: copy.id } }]);
+  });
+
+  test('does not repeat an annotation that a separately added copy already has', () => {
+    const copy = buildBook({ title: 'Villette', authors: ['Charlotte Brontë'] });
+    const annotations = indexById([buildAnnotation(copy, { text: backup.annotations[0]!.text })]);
+    expect(
+      restore(buildLibraryData({ books: indexById([copy]), annotations })).data.annotations.size,
+    ).toBe(1);
   });
 });

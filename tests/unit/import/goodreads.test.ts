@@ -165,3 +165,7 @@ test('a parenthesis without a volume number stays in the title', () => {
     series: null,
   });
 });
+
+test('a tag that sounds like a status is kept', () => {
+  expect(importBook({ Bookshelves: 'to-read, wishlist' }).tags).toEqual(['wishlist']);
+});

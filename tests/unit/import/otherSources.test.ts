@@ -216,11 +216,9 @@ describe('another app', () => {
     expect(importBook({ Title: 'Emma', Author: cell }).authors).toEqual(expected);
   });
 
-  test('a plain list of titles is read', () => {
-    expect(importFile('Title\nEmma\nKim\n').books.map((book) => book.title)).toEqual([
-      'Emma',
-      'Kim',
-    ]);
+  test('a plain list of titles is read, commas included', () => {
+    const { books } = importFile('Title\nEmma, Annotated\nKim\n');
+    expect(books.map((book) => book.title)).toEqual(['Emma, Annotated', 'Kim']);
   });
 
   test('Openreads readings and tags are read', () => {
