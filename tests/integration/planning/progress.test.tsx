@@ -108,7 +108,7 @@ describe('the finish prompt', () => {
     await createScenario().open();
     await logValue('300');
     await press('Finish and write a review');
-    expect(await screen.findByText('Reviews are public')).toBeOnTheScreen();
+    expect(await screen.findByText('Your review')).toBeOnTheScreen();
   });
 
   test('closes when the log is undone', async () => {

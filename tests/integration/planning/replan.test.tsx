@@ -85,6 +85,18 @@ test('a break moves the reading to the days after it', async () => {
   expect(getSchedule()?.milestones[0]).toEqual({ date: '2027-01-18', targetValue: 88 });
 });
 
+test('the chart has a text summary', async () => {
+  await createLapsedScenario().open();
+  expect(screen.getByRole('img', { name: /^You’re 64 pages behind/ })).toBeOnTheScreen();
+});
+
+test('the forecast compares the logged pace with the end date', async () => {
+  const { library, bookId, open } = createLapsedScenario('2027-01-13');
+  library.logProgress(bookId, 100);
+  await open();
+  expect(screen.getByText(/19 Jan, at 50 pages a day. That’s 2 days early/)).toBeOnTheScreen();
+});
+
 test('a plan of 1,800 milestones renders one page of them', async () => {
   const { library, bookId, open } = createScenario({ pageCount: 1800 });
   library.planBook(bookId, { dailyPace: 1, startDate: TODAY });
