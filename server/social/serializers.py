@@ -91,6 +91,14 @@ class VisibleBookSerializer(BookTitleSerializer):
     progress = VisibleProgressSerializer(source="*")
 
 
+# The columns that VisibleBookSerializer reads. Lists load no others, such as long notes.
+VISIBLE_BOOK_COLUMNS = (
+    *("title", "authors", "cover_media_id", "status", "is_paused", "is_abandoned"),
+    *("unit", "total", "current"),
+    *(f"catalog_book__{name}" for name in (*CatalogBookSerializer.Meta.fields, "is_listed")),
+)
+
+
 class ReviewTextSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     rating = serializers.IntegerField()

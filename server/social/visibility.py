@@ -8,8 +8,6 @@ from social.blocks import is_blocked_with
 from social.models import FeedEvent, Follow
 
 SHARED_VISIBILITIES = (Visibility.FOLLOWERS, Visibility.PUBLIC)
-# The large columns of a book, which nobody but its owner receives.
-PRIVATE_TEXT_FIELDS = ("notes", "review", "custom_fields", "past_reads", "field_timestamps")
 
 
 def get_unblocked_profiles(viewer: User | None) -> QuerySet[Profile]:

@@ -4,7 +4,7 @@ import type { Book } from '@/domain/records';
 
 import type { Phone } from '../../dev/browser/Phone';
 import { openPhone } from '../support/phones';
-import { buildBook } from '../support/records';
+import { buildAnnotation, buildBook } from '../support/records';
 
 async function openReaderPhone(displayName: string, book?: Book) {
   const phone = await openPhone();
@@ -54,6 +54,23 @@ test('a share page shows markup as text and loads its styles within its policy',
 
   expect(await page.getByRole('heading').innerText()).toBe(title);
   expect(consoleErrors).toEqual([]);
+});
+
+test('a card link shows the exported image', async () => {
+  const book = buildBook();
+  const annotation = buildAnnotation(book);
+  const phone = await openReaderPhone('Robin', book);
+  await phone.commit([putRecord('annotation', annotation)]);
+  await phone.openLink(`annotations/${annotation.id}/card`);
+  await phone.press('Share as a link');
+  const { page } = await openPhone();
+
+  await page.goto(await createLink(phone));
+
+  const image = page.getByAltText('A card from Middlemarch');
+  expect(await image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(
+    0,
+  );
 });
 
 test('an approved follower sees a book until it is made private', async () => {

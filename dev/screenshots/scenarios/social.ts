@@ -1,3 +1,6 @@
+import { putRecord } from '@/domain/changes';
+
+import { buildAnnotation, buildBook } from '../../../tests/support/records';
 import type { Phone } from '../../browser/Phone';
 import { DEMO_EMAIL, EMPTY_EMAIL } from '../../signIn';
 import type { Scenarios } from '../scenario';
@@ -105,6 +108,26 @@ export default {
     await capture('page-book');
     await phone.page.goto(`${phone.origin}/b/revoked`);
     await capture('page-not-shared');
+  },
+
+  async cardLink(phone, capture) {
+    await phone.signIn();
+    const book = buildBook();
+    const annotation = buildAnnotation(book);
+    await phone.commit([putRecord('book', book), putRecord('annotation', annotation)]);
+    await phone.openLink(`annotations/${annotation.id}/card`);
+    await phone.press('Share as a link');
+    await phone.waitForText('Create link');
+    await capture('share-card-off');
+    await phone.press('Create link');
+    const url = await phone.getText(LINK).innerText();
+    await capture('share-card-active');
+    await phone.page.reload();
+    await phone.signIn();
+    await open(phone, url, 'Add to my library');
+    await capture('shared-card-filled');
+    await phone.page.goto(url);
+    await capture('page-card');
   },
 
   async publicProfileLink(phone, capture) {

@@ -9,7 +9,7 @@ from library.models import UserBook
 from pages.rendering import render_not_shared, render_page
 from sharing.images import find_avatar, find_cover
 from sharing.links import find_shared_book, find_shared_card, find_shared_profile
-from social.visibility import PRIVATE_TEXT_FIELDS, get_visible_books
+from social.visibility import get_visible_books
 from uploads.models import Upload
 from uploads.responses import serve_upload
 
@@ -85,10 +85,9 @@ def show_profile(request: HttpRequest, token: str) -> HttpResponse:
     profile = find_shared_profile(token)
     if profile is None:
         return render_not_shared(request)
-    books = get_visible_books(None).filter(user=profile.user_id).defer(*PRIVATE_TEXT_FIELDS)
-    newest_books = books.exclude(status=UserBook.Status.FINISHED, is_abandoned=True).order_by(
-        "-created_at"
-    )
+    books = get_visible_books(None).filter(user=profile.user_id)
+    books = books.exclude(status=UserBook.Status.FINISHED, is_abandoned=True)
+    newest_books = books.only("title", "authors", "cover_media_id").order_by("-created_at")
     shelves = {
         title: list(newest_books.filter(status=status)[:MAX_SHELF_LENGTH])
         for status, title in SHELF_TITLES.items()

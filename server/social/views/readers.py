@@ -16,7 +16,7 @@ from core.requests import get_user, validate_input
 from library.models import UserBook
 from social import serializers
 from social.profiles import describe_profile, get_follow_states, get_profile_books
-from social.visibility import PRIVATE_TEXT_FIELDS, get_unblocked_profiles, get_visible_profiles
+from social.visibility import get_unblocked_profiles, get_visible_profiles
 
 
 def find_profile(request: Request, user_id: UUID) -> Profile:
@@ -91,4 +91,4 @@ class ReaderBooksView(ListAPIView):
         profile = find_profile(self.request, self.kwargs["user_id"])
         books = get_profile_books(get_user(self.request), profile, query.get("audience"))
         shelf = books.filter(status=query["status"]).select_related("catalog_book")
-        return shelf.defer(*PRIVATE_TEXT_FIELDS).annotate(position=SHELF_POSITION)
+        return shelf.only(*serializers.VISIBLE_BOOK_COLUMNS).annotate(position=SHELF_POSITION)

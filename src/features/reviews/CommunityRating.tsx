@@ -22,7 +22,7 @@ export function CommunityRating({ catalogBookId }: { catalogBookId: string | nul
   const reviews = formatReviewCount(ratings.reviewCount);
   return (
     <Row accessible gap="xs" aria-label={t('summaryLabel', { average, reviews })}>
-      <Star size={13} color={colors.warning} fill={colors.warning} />
+      <Star size={13} color={colors.star} fill={colors.star} />
       <Text variant="small" color="textMuted" style={styles.text}>
         {`${average} · ${reviews}`}
       </Text>

@@ -39,7 +39,7 @@ export function RatingSummary({ ratings }: { ratings: BookRatings }): ReactNode 
                 </Text>
                 <Column fill>
                   <ProgressBar
-                    color="warning"
+                    color="star"
                     fraction={count / reviewCount}
                     label={`${t('rating.stars', { count: rating })}: ${formatReviewCount(count)}`}
                   />

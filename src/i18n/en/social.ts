@@ -110,15 +110,15 @@ export default {
     title: 'Privacy',
     profile: 'Your profile',
     publicProfile: 'Public profile',
-    isPublic: 'Anyone can find and follow you, and see the books you show to everyone.',
-    isPrivate: 'You are hidden from search. Readers need your link and your approval to follow.',
+    isPublic: 'On: anyone can find and follow you.',
+    isPrivate: 'Off: readers need your link and your approval to follow you.',
     preview: 'See my profile as others do',
     defaultTitle: 'Who sees the books you add',
     defaultNote:
       'Each book has its own setting, and imported books always start private. Notes, custom fields and annotations are never shown.',
     linkTitle: 'Your profile link',
     linkExplanation:
-      'Send it to people you would like to be followed by. You can revoke it any time.',
+      'Send it to friends so that they can follow you. You can revoke it at any time.',
     linkShareTitle: '{{name}} on Pacemark',
   },
 } as const;

@@ -45,7 +45,7 @@
   z-index: -1;
   width: 100%;
   height: 420px;
-  opacity: 0.45;
+  opacity: 0.3;
   mask-image: linear-gradient(black, transparent);
 }
 .avatar {

@@ -49,6 +49,7 @@ h1 {
   line-height: 1.15;
 }
 .number {
+  margin-inline-end: 4px;
   font-size: 1.375rem;
 }
 .brand {
