@@ -57,7 +57,7 @@ const ROW_GAP = spacing.md;
 const COVER_WIDTH = 32;
 const MIN_WIDTH_FOR_TWO_COLUMNS = 220;
 const MIN_HEIGHT_FOR_ILLUSTRATION = 104;
-const QUOTE_FONT_SIZES = [26, 22, 19, 17, 15];
+const QUOTE_FONT_SIZES = [26, 22, 19, 17, 14];
 
 const TEXT_STYLES = {
   caption: { fontFamily: fonts.mono, fontSize: 10, lineHeight: 14, letterSpacing: 1 },
