@@ -46,11 +46,14 @@ def send_push(
 
 
 def remove_user_from_room(user_id: UUID, room: str) -> None:
+    """End the user's membership of `room`, with `removed` as its last event."""
+    message = {"room": room, "name": "removed", "payload": {}}
     connections = SocketConnection.objects.filter(session__user_id=user_id)
 
     def leave_room() -> None:
         for socket_id in connections.values_list("socket_id", flat=True):
             async_to_sync(socket_server.leave_room)(socket_id, room)
+            async_to_sync(socket_server.emit)("roomEvent", message, to=socket_id)
 
     transaction.on_commit(leave_room, robust=True)
 

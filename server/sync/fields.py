@@ -56,6 +56,11 @@ class CountField(serializers.IntegerField):
         super().__init__(min_value=min_value, max_value=max_value, **options)
 
 
+class UnvalidatedDictField(serializers.DictField):
+    def run_child_validation(self, data: dict[str, Any]) -> dict[str, Any]:
+        return data
+
+
 class FiniteFloatField(serializers.FloatField):
     def to_internal_value(self, data: Any) -> float:
         value = super().to_internal_value(data)

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from core.limits import MAX_PUSH_RECORD_COUNT
 from sync import record_serializers
-from sync.fields import CamelCaseSerializer, CountField
+from sync.fields import CamelCaseSerializer, CountField, UnvalidatedDictField
 from sync.models import Tombstone
 from sync.rejections import PushTooLargeError, RejectionCode
 
@@ -17,7 +17,7 @@ class SyncEditSerializer(CamelCaseSerializer):
     updated_at = CountField(
         max_value=MAX_SAFE_INTEGER, help_text="Milliseconds since 1970 on the device's clock."
     )
-    values = serializers.DictField(help_text="The new value of each edited field, by name.")
+    values = UnvalidatedDictField(help_text="The new value of each edited field, by name.")
 
 
 class SyncChangeSerializer(CamelCaseSerializer):

@@ -9,6 +9,7 @@ from rest_framework import serializers
 
 from accounts.models import Profile, User
 from catalog.services import link_books
+from library.bulk import copy_rows
 from library.models import AlertOverride, Annotation, Milestone, Plan, ProgressLog, UserBook
 from social.feed import BookState, get_book_state, record_book_changes
 from sync import record_serializers
@@ -60,10 +61,9 @@ class RecordWriter:
             setattr(row, str(self.fields[name].source), value)
 
     def save_rows(self, created: list[Any], updated: list[Any]) -> None:
-        manager = self.model._default_manager
-        manager.bulk_create(created)
+        copy_rows(created)
         # An upsert of existing rows is one plain statement; bulk_update builds a CASE per cell.
-        manager.bulk_create(
+        self.model._default_manager.bulk_create(
             updated,
             update_conflicts=True,
             unique_fields=["pk"],
@@ -168,7 +168,7 @@ class PlanWriter(RecordWriter):
         super().save_rows(created, updated)
         for is_archived, plan_ids in self.replaced_plan_ids.items():
             Milestone.objects.filter(plan_id__in=plan_ids, is_archived=is_archived).delete()
-        Milestone.objects.bulk_create(self.milestones)
+        copy_rows(self.milestones)
 
 
 class LogWriter(RecordWriter):

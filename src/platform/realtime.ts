@@ -18,7 +18,7 @@ export interface PushGateway {
 }
 
 export interface RoomEvent {
-  /** The server's name for the event, or `reconnect` when events may have been missed. */
+  /** Every room also has `reconnect`, when events may have been missed, and `removed`. */
   name: string;
   payload: Record<string, unknown>;
 }

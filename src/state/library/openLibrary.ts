@@ -17,7 +17,7 @@ import {
   splitIntoBatches,
 } from './database';
 import { getRecordKey, type StoredRecord } from './storedRecord';
-import { updateLibraryData } from './updateLibraryData';
+import { createLibraryData, updateLibraryData } from './updateLibraryData';
 
 export interface Transaction {
   writes: ReadonlyMap<string, StoredRecord>;
@@ -68,16 +68,7 @@ export async function openLibrary(
     records.set(profileKey, { type: 'profile', record: profile, dirtyFields: {} });
   }
 
-  const emptyData: LibraryData = {
-    profile,
-    books: new Map(),
-    plans: new Map(),
-    logsByBookId: new Map(),
-    annotations: new Map(),
-    alertOverrides: new Map(),
-    clubDates,
-  };
-  const store = createStore(() => updateLibraryData(emptyData, records.values(), []));
+  const store = createStore(() => createLibraryData(records.values(), { profile, clubDates }));
   const commits = createEmitter();
   let queue: Promise<unknown> = Promise.resolve();
   let isClosed = false;

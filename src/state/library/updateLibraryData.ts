@@ -1,4 +1,4 @@
-import type { LibraryData, ProgressLog } from '@/domain/records';
+import type { ClubDate, LibraryData, Profile, ProgressLog } from '@/domain/records';
 
 import type { StoredRecord } from './storedRecord';
 
@@ -10,6 +10,33 @@ const MAP_NAMES = {
   annotation: 'annotations',
   alertOverride: 'alertOverrides',
 } as const;
+
+/** Indexes the records of a database. `profile` applies unless `records` holds one. */
+export function createLibraryData(
+  records: Iterable<StoredRecord>,
+  { profile, clubDates }: { profile: Profile; clubDates: ClubDate[] },
+): LibraryData {
+  const logsByBookId = new Map<string, ProgressLog[]>();
+  const maps = { books: new Map(), plans: new Map(), annotations: new Map(), alertOverrides: new Map() };
+  for (const { type, record, deletedAt } of records) {
+    if (deletedAt !== undefined) {
+      continue;
+    }
+    if (type === 'log') {
+      const logs = logsByBookId.get(record.bookId);
+      if (logs) {
+        logs.push(record);
+      } else {
+        logsByBookId.set(record.bookId, [record]);
+      }
+    } else if (type === 'profile') {
+      profile = record;
+    } else {
+      maps[MAP_NAMES[type]].set(record.id, record);
+    }
+  }
+  return { ...maps, logsByBookId, profile, clubDates };
+}
 
 /**
  * Returns `data` with `written` applied and `erased` dropped. Only the maps that change are
