@@ -29,7 +29,7 @@ function createOption(input: Schemas['NewPollOptionRequest']): Schemas['PollOpti
 }
 
 /** Serves the polls that belong to no club. */
-export function servePolls({ router, clock, requireUser }: ServerContext): void {
+export function servePolls({ router, clock, stores, requireUser }: ServerContext): void {
   const polls: StoredPoll[] = [];
   const hasPassed = (instant: string) => new Date(instant) <= clock.getNow();
   const listVisible = (userId: string) =>
@@ -55,6 +55,7 @@ export function servePolls({ router, clock, requireUser }: ServerContext): void 
     const ownOptionId = poll.optionIdsByUserId.get(userId) ?? null;
     const isClosed = hasPassed(closesAt);
     const canManage = poll.ownerId === userId;
+    const profile = stores.get(poll.ownerId)?.listRecords('profile')[0];
     const votes = [...poll.optionIdsByUserId.values()];
     const voteCounts = options.map((option) => votes.filter((vote) => vote === option.id).length);
     return {
@@ -65,6 +66,7 @@ export function servePolls({ router, clock, requireUser }: ServerContext): void 
       ownOptionId,
       isClosed,
       canManage,
+      author: { id: poll.ownerId, displayName: profile?.displayName ?? '', avatarMediaId: null },
       club: null,
       nextReadId: null,
       voteCounts: isClosed || ownOptionId ? voteCounts : null,

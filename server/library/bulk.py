@@ -21,7 +21,11 @@ def copy_rows(rows: Sequence[models.Model]) -> None:
         sql.Identifier(options.db_table),
         sql.SQL(", ").join(sql.Identifier(str(field.column)) for field in fields),
     )
-    with connection.wrap_database_errors, connection.cursor() as cursor, cursor.copy(statement.as_string()) as copy:
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(statement.as_string()) as copy,
+    ):
         for row in rows:
             values: list[Any] = [field.pre_save(row, add=True) for field in fields]
             for index, field in json_fields:

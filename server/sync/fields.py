@@ -2,6 +2,7 @@
 
 import math
 import re
+from collections.abc import Mapping
 from typing import Any
 
 from rest_framework import serializers
@@ -57,8 +58,8 @@ class CountField(serializers.IntegerField):
 
 
 class UnvalidatedDictField(serializers.DictField):
-    def run_child_validation(self, data: dict[str, Any]) -> dict[str, Any]:
-        return data
+    def run_child_validation(self, data: Mapping[str, Any]) -> dict[str, Any]:
+        return dict(data)
 
 
 class FiniteFloatField(serializers.FloatField):

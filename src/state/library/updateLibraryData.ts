@@ -17,7 +17,12 @@ export function createLibraryData(
   { profile, clubDates }: { profile: Profile; clubDates: ClubDate[] },
 ): LibraryData {
   const logsByBookId = new Map<string, ProgressLog[]>();
-  const maps = { books: new Map(), plans: new Map(), annotations: new Map(), alertOverrides: new Map() };
+  const maps = {
+    books: new Map(),
+    plans: new Map(),
+    annotations: new Map(),
+    alertOverrides: new Map(),
+  };
   for (const { type, record, deletedAt } of records) {
     if (deletedAt !== undefined) {
       continue;
