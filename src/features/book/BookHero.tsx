@@ -16,6 +16,7 @@ import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
 import { StatusBadge } from '@/features/common/BookRow';
 import { CommunityRating } from '@/features/reviews/CommunityRating';
+import { useIsPending } from '@/features/social/syncState';
 import { useFormat } from '@/i18n/format';
 import { sizes, useTheme } from '@/theme';
 
@@ -51,6 +52,9 @@ export function BookHero({
   const { t } = useTranslation(['book', 'common']);
   const format = useFormat();
   const { width } = useWindowDimensions();
+  const isNew = useIsPending('book', book.id, 'createdAt');
+  const isPending = useIsPending('book', book.id, 'visibility') && !isNew;
+  const visibility = t(`visibility.${book.visibility}`);
   const length = book.pageCount && format.formatAmount(book.pageCount, 'pages');
   const caption = [book.genre, length].filter(Boolean).join(' · ');
 
@@ -87,7 +91,7 @@ export function BookHero({
           >
             <StatusBadge book={book} />
           </Touchable>
-          <Badge label={t(`visibility.${book.visibility}`)} />
+          <Badge label={isPending ? t('visibility.pending', { visibility }) : visibility} />
         </Row>
       </Column>
     </Row>

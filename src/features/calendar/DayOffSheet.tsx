@@ -13,9 +13,8 @@ import {
 import { getWeekday } from '@/domain/dates';
 import { previewDateExcluded, setDateExcluded } from '@/domain/planning/exclusions';
 import type { PlannedBook } from '@/domain/planning/replan';
-import { withUndo } from '@/domain/progress/undo';
 import type { CalendarDate } from '@/domain/records';
-import { useCommit } from '@/features/common/useCommit';
+import { useUndoableCommit } from '@/features/progress/useUndoableCommit';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useToday } from '@/runtime/hooks';
 
@@ -30,7 +29,7 @@ export function DayOffSheet({ date, plannedBooks, ...sheet }: DayOffSheetProps):
   const { t } = useTranslation(['calendar', 'planning']);
   const format = useFormat();
   const today = useToday();
-  const commit = useCommit();
+  const commit = useUndoableCommit();
   const showToast = useToast();
   const { store } = useAccount().library;
   const weekday = getWeekday(date);
@@ -41,9 +40,8 @@ export function DayOffSheet({ date, plannedBooks, ...sheet }: DayOffSheetProps):
       showToast({ message: t(`planning:errors.${error}`), isError: true });
       return;
     }
-    const { build, undo } = withUndo(setDateExcluded(book.id, date, isExcluded));
     const message = t(isExcluded ? 'dayOff.excluded' : 'dayOff.restored', { title: book.title });
-    void commit(build, { message, undo });
+    void commit(setDateExcluded(book.id, date, isExcluded), message);
   }
 
   return (

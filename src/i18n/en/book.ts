@@ -1,6 +1,11 @@
 export default {
   tabs: { plan: 'Plan', annotations: 'Annotations', details: 'Details', reviews: 'Reviews' },
-  visibility: { private: 'Private', followers: 'Followers', public: 'Public' },
+  visibility: {
+    private: 'Private',
+    followers: 'Followers',
+    public: 'Public',
+    pending: '{{visibility}} · pending',
+  },
   shareLink: 'Share link',
   changeStatus: 'Change status',
   changeCover: 'Change cover',

@@ -24,6 +24,7 @@ import { updateProfile } from '@/domain/changes';
 import { SignOutRow } from '@/features/account/SignOutRow';
 import { useCommit } from '@/features/common/useCommit';
 import { DataRows } from '@/features/settings/DataRows';
+import { useIsPending } from '@/features/social/syncState';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useLibrary, useServices } from '@/runtime/hooks';
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -31,10 +32,11 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'social']);
   const format = useFormat();
   const commit = useCommit();
-  const { email } = useAccount();
+  const { email, userId } = useAccount();
+  const isPrivacyPending = useIsPending('profile', userId, 'isPublic');
   const { appVersion } = useServices().configuration;
   const { theme, isPublic, reminderTime } = useLibrary((data) => data.profile);
 
@@ -70,7 +72,13 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
               icon={Eye}
               tone="info"
               title={t('privacy.defaults')}
-              subtitle={t(isPublic ? 'privacy.public' : 'privacy.private')}
+              subtitle={t(
+                isPrivacyPending
+                  ? 'social:pending'
+                  : isPublic
+                    ? 'privacy.public'
+                    : 'privacy.private',
+              )}
               onPress={() => navigate('Privacy')}
             />
             <ListRow

@@ -110,3 +110,16 @@ test('the export holds the milestones from today on', async () => {
     ),
   );
 });
+
+test('a break from the calendar applies to every plan', async () => {
+  const histories = ['Emma', 'Walden'].map((title) =>
+    addPlan(buildHistory([[-1, 10]], { title }), -1, 28),
+  );
+  const app = await renderApp({ changes: buildChanges(...histories), path: 'calendar' });
+  await press('Take a break');
+
+  await press(/^Take (the|this|a) break/);
+
+  const plans = [...app.getData().plans.values()];
+  expect(plans.map(({ schedule }) => schedule!.excludedDates.length > 0)).toEqual([true, true]);
+});
