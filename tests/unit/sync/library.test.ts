@@ -4,9 +4,11 @@ import { type Change, putRecord, removeRecord, restoreRecord, updateBook } from 
 import { METADATA_KEY, NewerSchemaError, SCHEMA_VERSION } from '@/state/library/database';
 import { openLibrary } from '@/state/library/openLibrary';
 import { getRecordKey } from '@/state/library/storedRecord';
+import { listPendingRecords } from '@/sync/pendingRecords';
 
 import { createFakeClock } from '../../../dev/fakes/clock';
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
+import databaseV1 from '../../fixtures/sync/database-v1.json';
 import { buildAnnotation, buildBook, buildLog, USER_ID } from '../../support/records';
 
 const book = buildBook({ customFields: { Shelf: 'A' } });
@@ -149,6 +151,27 @@ test.each(['{', 'null', '[]', '{"type":"shelf","record":{},"dirtyFields":{}}'])(
     expect([...library.store.getState().books.values()]).toEqual([book]);
   },
 );
+
+// The fixture is what the first release stores. Never regenerate it.
+test('a version 1 database opens with its records and its queue', async () => {
+  const storage = createMemoryStorage();
+  for (const [key, value] of Object.entries(databaseV1.entries)) {
+    storage.entries.set(key, JSON.stringify(value));
+  }
+  const services = { clock: createFakeClock(), createId: randomUUID };
+
+  const library = await openLibrary(databaseV1.userId, storage, services);
+
+  const { profile, books, plans, logsByBookId, annotations, alertOverrides } =
+    library.store.getState();
+  const sizes = [books, plans, logsByBookId, annotations, alertOverrides].map(({ size }) => size);
+  expect(profile.displayName).toBe('Ada');
+  expect(sizes).toEqual([1, 1, 1, 1, 1]);
+  expect(listPendingRecords(library.records)).toMatchObject([
+    { record: { title: 'Middlemarch' }, dirtyFields: { notes: expect.any(Number) } },
+    { record: { title: 'Emma' }, deletedAt: expect.any(Number) },
+  ]);
+});
 
 test('a database of a newer schema is not opened', async () => {
   const { storage, reopen } = await openWith();
