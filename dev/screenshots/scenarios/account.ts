@@ -53,19 +53,33 @@ export default {
   },
 
   async deletion(phone, capture) {
-    await phone.signIn(DEMO_EMAIL);
+    await phone.signIn();
+    await phone.page.evaluate(async () => {
+      const account = await window.pacemark.runtime.session.restore();
+      const body = { name: 'Sunday Readers', description: '', isPublic: false };
+      await account!.api.post('/api/v1/clubs', { body });
+    });
+    await phone.setOnline(false);
     await phone.openLink('settings/delete-account');
+    await phone.waitForText('Offline — try again when connected');
+    await capture('delete-account-offline');
+    await phone.setOnline(true);
+    await phone.waitForText('Sunday Readers');
+    await capture('delete-account-default');
     await phone.press('Delete my account');
     await phone.waitForText('Delete for good');
     await capture('delete-account-confirm');
-    await phone.press('Keep my account');
-    await capture('delete-account-default');
-    await phone.signIn();
-    await phone.openLink('settings/delete-account');
-    await phone.press('Delete my account');
     await phone.press('Delete for good');
     await phone.waitForText('Your account was deleted');
     await capture('sign-in-deleted');
+  },
+
+  async switchAccount(phone, capture) {
+    const link = await requestLink(phone, 'sam@pacemark.test');
+    await phone.signIn();
+    await phone.openLink(link);
+    await phone.waitForText('Switch accounts?');
+    await capture('sign-in-switch-account');
   },
 
   async webPages(phone, capture) {

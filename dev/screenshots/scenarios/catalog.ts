@@ -21,6 +21,15 @@ export default {
     await capture('add-book-offline');
   },
 
+  async picker(phone, capture) {
+    await phone.signIn(DEMO_EMAIL);
+    await phone.openLink('poll-editor');
+    await phone.press('Book');
+    await phone.type(SEARCH_LABEL, 'cri');
+    await phone.waitForText('Crime and Punishment');
+    await capture('edition-picker-results');
+  },
+
   async forms(phone, capture) {
     await phone.signIn(DEMO_EMAIL);
     await phone.setOnline(false);

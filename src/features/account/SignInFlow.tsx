@@ -16,6 +16,7 @@ import { LinkFailure } from './LinkFailure';
 import { ProviderButtons } from './ProviderButtons';
 import { SignInHero } from './SignInHero';
 import { useRedeemLink } from './signInMutations';
+import { SignInStep } from './SignInStep';
 
 const NOTICE_STYLES = {
   expired: { tone: 'info', icon: KeyRound },
@@ -51,28 +52,36 @@ export function SignInFlow({ reason }: { reason: SessionEndReason | null }): Rea
 
   if (redemption.isError) {
     return (
-      <LinkFailure
-        token={redemption.variables}
-        error={redemption.error}
-        onRetry={() => redeemLink(redemption.variables)}
-        onResent={showInbox}
-        onBack={showMethods}
-      />
+      <SignInStep key="failure" onBack={showMethods}>
+        <LinkFailure
+          token={redemption.variables}
+          error={redemption.error}
+          onRetry={() => redeemLink(redemption.variables)}
+          onResent={showInbox}
+          onBack={showMethods}
+        />
+      </SignInStep>
     );
   }
   if (incomingToken || !redemption.isIdle) {
     return (
-      <EmptyState icon={KeyRound} title={t('link.signingIn')}>
-        <ActivityIndicator color={colors.accent} />
-      </EmptyState>
+      <SignInStep key="redemption">
+        <EmptyState icon={KeyRound} title={t('link.signingIn')}>
+          <ActivityIndicator color={colors.accent} />
+        </EmptyState>
+      </SignInStep>
     );
   }
   if (isSent) {
-    return <CheckInbox email={email} onBack={showMethods} />;
+    return (
+      <SignInStep key="inbox" onBack={showMethods}>
+        <CheckInbox email={email} onBack={showMethods} />
+      </SignInStep>
+    );
   }
   const notice = reason === 'signedOut' ? null : reason;
   return (
-    <>
+    <SignInStep key="methods">
       <SignInHero isCompact={notice !== null} />
       <Column gap="md">
         {notice && (
@@ -85,6 +94,6 @@ export function SignInFlow({ reason }: { reason: SessionEndReason | null }): Rea
         <ProviderButtons />
         <EmailSignInForm defaultEmail={email} onSent={showInbox} />
       </Column>
-    </>
+    </SignInStep>
   );
 }

@@ -16,7 +16,7 @@ import { pickEdition } from '@/domain/catalog/addBook';
 import type { LinkedEdition } from '@/domain/catalog/findLibraryCopy';
 import { createBookSearch } from '@/domain/library/search';
 import { compareText } from '@/domain/text';
-import { BookRow, StatusBadge } from '@/features/common/BookRow';
+import { BookRow } from '@/features/common/BookRow';
 import { useErrorMessage } from '@/features/common/useErrorMessage';
 import { useLibrary } from '@/runtime/hooks';
 
@@ -92,7 +92,6 @@ function EditionPicker({ onPick }: PickerProps): ReactNode {
               <BookRow
                 key={book.id}
                 book={book}
-                trailing={<StatusBadge book={book} />}
                 onPress={() => onPick({ ...pickEdition(book), catalogBookId: book.catalogBookId })}
               />
             ))}

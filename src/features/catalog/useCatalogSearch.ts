@@ -1,25 +1,17 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
+import { useDebouncedValue } from '@/features/social/useDebouncedValue';
 import { useApi } from '@/runtime/hooks';
 
 export const MAX_QUERY_LENGTH = 200;
-
-const DEBOUNCE_MS = 250;
 
 export type CatalogSearchResult = Schemas['CatalogSearchResult'];
 
 /** Searches once typing pauses. The previous results stay until the new ones arrive. */
 export function useCatalogSearch(text: string): UseQueryResult<CatalogSearchResult[]> {
   const api = useApi();
-  const [query, setQuery] = useState(text.trim());
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
+  const query = useDebouncedValue(text.trim());
   return useQuery({
     queryKey: ['catalog', 'search', query],
     queryFn: ({ signal }) => api.get('/api/v1/catalog', { query: { query }, signal }),

@@ -12,7 +12,6 @@ import {
   ListRow,
   Screen,
   ScrollContent,
-  SkeletonList,
 } from '@/components';
 import { ClubsAtRisk } from '@/features/account/ClubsAtRisk';
 import { DeletionSummary } from '@/features/account/DeletionSummary';
@@ -34,7 +33,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           variant="destructive"
           label={t('deletion.action')}
           disabled={!clubs.isSuccess}
-          isPending={deletion.isPending}
+          isPending={clubs.isPending || deletion.isPending}
           onPress={() => deletion.mutate(clubs.data ?? [])}
         />
       }
@@ -54,9 +53,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           title={t('deletion.headline')}
           message={t('deletion.message')}
         />
-        <DeletionSummary />
-        {clubs.isPending && <SkeletonList leading="avatar" rowCount={1} />}
         {clubs.isSuccess && <ClubsAtRisk clubs={clubs.data} />}
+        <DeletionSummary />
         <ListGroup>
           <ListRow
             icon={Download}
