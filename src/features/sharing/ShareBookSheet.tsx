@@ -20,7 +20,7 @@ export function ShareBookSheet({ book, ...sheet }: SheetControl & { book: Book }
   return (
     <Sheet {...sheet} title={t('book.title')}>
       <ListGroup>
-        <BookRow book={book} trailing={<StatusBadge book={book} />} />
+        <BookRow book={book} badge={<StatusBadge book={book} />} />
       </ListGroup>
       <Text color="textMuted">{t('book.explanation')}</Text>
       <ShareLinkPanel

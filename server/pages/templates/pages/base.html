@@ -12,7 +12,7 @@
     <meta property="og:type" content="website">
     <meta property="og:title" content="{{ title|default:'Pacemark' }}">
     <meta property="og:description" content="{{ description|default:'Plan your reading and finish what you start.' }}">
-    {% if image_path %}<meta property="og:image" content="{{ public_url }}{{ image_path }}">{% endif %}
+    <meta property="og:image" content="{{ public_url }}{% if image_path %}{{ image_path }}{% else %}{% static 'pages/preview.png' %}{% endif %}">
     <meta name="twitter:card" content="summary">
     <link rel="icon" href="{% static 'pages/icon.svg' %}">
     <link rel="stylesheet" href="{% static 'pages/pages.css' %}">
