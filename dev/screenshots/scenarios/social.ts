@@ -52,6 +52,20 @@ export default {
     await capture('follows-requests');
   },
 
+  async blocking(phone, capture) {
+    await phone.signIn();
+    await phone.openLink('readers');
+    await phone.press('Jonah Whitlock');
+    await phone.press('More options');
+    await phone.press('Block');
+    await phone.waitForText('Block Jonah Whitlock?');
+    await capture('block-question');
+    await phone.press('Block');
+    await phone.waitForText('Jonah Whitlock is blocked');
+    await open(phone, 'privacy/blocked', 'Unblock');
+    await capture('blocked-readers-filled');
+  },
+
   async reviews(phone, capture) {
     await phone.signIn(DEMO_EMAIL);
     const book = await phone.findBook('Middlemarch');

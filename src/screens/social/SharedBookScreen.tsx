@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader, Card, Row, Screen, ScrollContent, Text } from '@/components';
 import { BookBackdrop } from '@/features/book/BookHero';
 import { StatusBadge } from '@/features/common/BookRow';
+import { AddToLibraryButton } from '@/features/sharing/AddToLibraryButton';
 import { BookHeading, BookHeadingSkeleton } from '@/features/sharing/BookHeading';
 import { LinkError } from '@/features/sharing/LinkError';
-import { SharedBookActions } from '@/features/sharing/SharedBookActions';
+import { SeeReviewsRow } from '@/features/sharing/SeeReviewsRow';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useSharedBook } from '@/features/sharing/useSharedItems';
 import { ProgressLine } from '@/features/social/ProgressLine';
@@ -52,7 +53,7 @@ export function SharedBookScreen({ route }: ScreenProps<'SharedBook'>): ReactNod
     <Screen
       backdrop={book && <BookBackdrop book={book} />}
       header={<BackHeader title={t('book.screenTitle')} />}
-      footer={book && <SharedBookActions book={book} />}
+      footer={book && <AddToLibraryButton book={book} />}
     >
       <ScrollContent>
         {query.isPending && <BookHeadingSkeleton />}
@@ -61,6 +62,7 @@ export function SharedBookScreen({ route }: ScreenProps<'SharedBook'>): ReactNod
           <>
             <BookHeading book={book} coverUri={book.coverMediaId ? coverUri : undefined} />
             <SharedProgress book={book} />
+            <SeeReviewsRow book={book} />
           </>
         )}
       </ScrollContent>

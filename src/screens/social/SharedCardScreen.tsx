@@ -10,9 +10,10 @@ import {
   SkeletonBlock,
 } from '@/components';
 import { BookRow } from '@/features/common/BookRow';
+import { AddToLibraryButton } from '@/features/sharing/AddToLibraryButton';
 import { CardImage } from '@/features/sharing/CardImage';
 import { LinkError } from '@/features/sharing/LinkError';
-import { SharedBookActions } from '@/features/sharing/SharedBookActions';
+import { SeeReviewsRow } from '@/features/sharing/SeeReviewsRow';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useSharedCard } from '@/features/sharing/useSharedItems';
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -27,7 +28,7 @@ export function SharedCardScreen({ route }: ScreenProps<'SharedCard'>): ReactNod
   return (
     <Screen
       header={<BackHeader title={t('card.screenTitle')} />}
-      footer={card && <SharedBookActions book={card.book} />}
+      footer={card && <AddToLibraryButton book={card.book} />}
     >
       <ScrollContent>
         {query.isPending && (
@@ -47,6 +48,7 @@ export function SharedCardScreen({ route }: ScreenProps<'SharedCard'>): ReactNod
             <ListGroup>
               <BookRow book={card.book} />
             </ListGroup>
+            <SeeReviewsRow book={card.book} />
           </>
         )}
       </ScrollContent>
