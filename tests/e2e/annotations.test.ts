@@ -107,3 +107,39 @@ test.each([
     }
   }
 });
+
+test('a card shared as a link is served at full size', async () => {
+  const phone = await openCardDesigner(QUOTE);
+
+  await phone.press('Share as a link');
+  await phone.press('Create link');
+  const path = /\/c\/[\w-]{22}/.exec(await phone.getText(/\/c\/[\w-]{22}/).innerText())![0];
+  await phone.page.goto(phone.origin + path);
+
+  await phone.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  const widths = await phone.page.evaluate(() =>
+    [...document.images].map((image) => image.naturalWidth),
+  );
+  expect(widths).toContain(1080);
+});
+
+test('a zoomed photo follows a drag', async () => {
+  const phone = await openPhone();
+  await phone.signIn();
+  await phone.openLink('annotations/editor');
+  await phone.press('Add photo');
+  await phone.press('Take a photo');
+  await phone.press('Zoom in');
+  const photo = phone.page.getByLabel('Photo', { exact: true }).last();
+  await phone.page.getByRole('button', { name: 'Zoom out' }).hover();
+  const before = (await photo.boundingBox())!;
+  const center = { x: before.x + before.width / 2, y: before.y + before.height / 2 };
+
+  await phone.page.mouse.move(center.x, center.y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(center.x + 120, center.y, { steps: 12 });
+  await phone.page.mouse.up();
+
+  const after = (await photo.boundingBox())!;
+  expect(after.x + after.width / 2).toBeGreaterThan(center.x + 40);
+});

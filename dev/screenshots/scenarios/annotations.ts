@@ -80,14 +80,13 @@ export default {
   },
   async quoteOfTheDay(phone, capture) {
     await openDemoOffline(phone);
-    await phone.page.getByRole('button', { name: /^Quote of the day/ }).focus();
+    await phone.getText('Quote of the day').evaluate((element) => element.scrollIntoView());
     await capture('home-quote');
     const annotationIds = await phone.page.evaluate(async () => {
       const account = await window.pacemark.runtime.session.restore();
       return [...account!.library.store.getState().annotations.keys()];
     });
     await phone.commit(annotationIds.map((id) => removeRecord('annotation', id)));
-    await phone.page.getByRole('button', { name: 'Import highlights' }).focus();
     await capture('home-quote-empty');
     await phone.openLink(`books/${(await phone.findBook('Walden')).id}?tab=annotations`);
     await capture('book-annotations-empty');

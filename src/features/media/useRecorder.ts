@@ -13,6 +13,8 @@ const MAX_DURATION_MS = MAX_RECORDING_MINUTES * 60_000;
 
 export interface Recorder {
   phase: 'idle' | 'denied' | 'starting' | 'recording' | 'saving';
+  /** True while recording or saving. */
+  isActive: boolean;
   /** Reports several times a second, so only the timer subscribes to it. */
   subscribeToProgress: Emitter<RecordingProgress>['subscribe'];
   start(): Promise<void>;
@@ -111,5 +113,6 @@ export function useRecorder(onRecord: (recording: Recording) => void): Recorder 
     };
   }, []);
 
-  return { phase, subscribeToProgress: progress.subscribe, start, stop };
+  const isActive = phase === 'recording' || phase === 'saving';
+  return { phase, isActive, subscribeToProgress: progress.subscribe, start, stop };
 }

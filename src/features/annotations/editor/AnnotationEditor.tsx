@@ -16,6 +16,7 @@ import {
 import { ANNOTATION_TYPES } from '@/domain/annotations/draft';
 import type { EditorSession } from '@/domain/annotations/editorSession';
 import { FavoriteButton } from '@/features/annotations/FavoriteButton';
+import { RecorderCard } from '@/features/media/RecorderCard';
 import { typography } from '@/theme';
 
 import { AttachmentFields } from './AttachmentFields';
@@ -44,11 +45,14 @@ export function AnnotationEditor({ draft, isRestored }: EditorSession): ReactNod
         />
       }
       footer={
-        <Button
-          label={t('common:actions.save')}
-          isPending={form.formState.isSubmitting || recorder.phase === 'saving'}
-          onPress={saveAnnotation}
-        />
+        <>
+          {recorder.isActive && <RecorderCard recorder={recorder} />}
+          <Button
+            label={t('common:actions.save')}
+            isPending={form.formState.isSubmitting || recorder.phase === 'saving'}
+            onPress={saveAnnotation}
+          />
+        </>
       }
     >
       <ScrollContent>

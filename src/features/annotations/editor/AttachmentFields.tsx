@@ -10,7 +10,6 @@ import { Button, IconButton, Row, useContentLayout, useToast } from '@/component
 import { PermissionNotice } from '@/features/common/PermissionNotice';
 import { useSheet } from '@/features/common/useSheet';
 import { ImageSourceSheet } from '@/features/media/ImageSourceSheet';
-import { RecorderCard } from '@/features/media/RecorderCard';
 import { RecordingPlayer } from '@/features/media/RecordingPlayer';
 import { RejectedUploadNotice } from '@/features/media/RejectedUploadNotice';
 import type { Recorder } from '@/features/media/useRecorder';
@@ -24,7 +23,7 @@ const PHOTO_HEIGHT_RATIO = 0.24;
 interface AttachmentFieldsProps {
   form: AnnotationForm;
   recorder: Recorder;
-  /** The text field. Attachments show above it, and the controls that add them below. */
+  /** The text field. Attachments show above it, and the buttons that add them below. */
   children: ReactNode;
 }
 
@@ -38,7 +37,7 @@ export function AttachmentFields({ form, recorder, children }: AttachmentFieldsP
     control: form.control,
     name: ['imageMediaId', 'recording'],
   });
-  const isRecording = recorder.phase === 'recording' || recorder.phase === 'saving';
+  const isRecording = recorder.isActive;
   const canRecord = !recording && !isRecording;
 
   function removeRecording(): void {
@@ -80,7 +79,6 @@ export function AttachmentFields({ form, recorder, children }: AttachmentFieldsP
         />
       )}
       {children}
-      {isRecording && <RecorderCard recorder={recorder} />}
       {(!imageMediaId || canRecord) && (
         <Row wrap gap="sm">
           {!imageMediaId && (

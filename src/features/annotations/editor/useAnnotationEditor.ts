@@ -39,10 +39,7 @@ export function useAnnotationEditor(draft: AnnotationDraft): AnnotationEditorSta
   const hasChanges =
     draft.kind === 'edit' ? !isEqual(values, draft.originalValues) : hasContent(values);
   const { closeDraft } = useDraftPersistence({ ...draft, values }, hasChanges);
-  const { allowLeaving } = useDiscardGuard(
-    hasChanges || recorder.phase === 'recording',
-    closeDraft,
-  );
+  const { allowLeaving } = useDiscardGuard(hasChanges || recorder.isActive, closeDraft);
 
   async function closeEditor(): Promise<void> {
     await closeDraft();
