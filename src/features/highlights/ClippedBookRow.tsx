@@ -37,7 +37,8 @@ export function ClippedBookRow({
           ? t('preview.goesTo', { clippings, title: match.title })
           : clippings
       }
-      trailing={<Badge tone={TONES[target.kind]} label={t(`targets.${target.kind}`)} />}
+      badge={<Badge tone={TONES[target.kind]} label={t(`targets.${target.kind}`)} />}
+      trailing={null}
       onPress={onPress}
     />
   );

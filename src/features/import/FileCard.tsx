@@ -20,7 +20,7 @@ export function FileCard({ title, subtitle, onChange }: FileCardProps): ReactNod
         title={title}
         subtitle={subtitle}
         leading={<IconTile icon={FileText} size={44} />}
-        trailing={
+        badge={
           <Button
             isCompact
             variant="link"

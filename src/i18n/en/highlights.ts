@@ -12,8 +12,8 @@ export default {
   },
   file: {
     title: 'Kindle clippings',
-    entries_one: '{{name}} · {{count, number}} entry',
-    entries_other: '{{name}} · {{count, number}} entries',
+    entries_one: '{{count, number}} entry · {{name}}',
+    entries_other: '{{count, number}} entries · {{name}}',
   },
   preview: {
     ready_one: '{{count, number}} clipping is ready',

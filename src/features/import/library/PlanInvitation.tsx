@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, Section } from '@/components';
 import type { Book } from '@/domain/records';
+import { compareText } from '@/domain/text';
 import { BookRow } from '@/features/common/BookRow';
 import { useLibrary } from '@/runtime/hooks';
 
 const MAX_BOOK_COUNT = 3;
 
-/** Offers a plan for the imported books that are being read, or else for the next ones. */
+/** Offers a plan for the imported books that are being read, or else for the latest unread ones. */
 export function PlanInvitation({ books }: { books: readonly Book[] }): ReactNode {
   const { t } = useTranslation('import');
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export function PlanInvitation({ books }: { books: readonly Book[] }): ReactNode
   const reading = books.filter((book) => book.status === 'reading' && !book.isPaused);
   const offered = (reading.length > 0 ? reading : books.filter((book) => book.status === 'want'))
     .filter((book) => !plans.get(book.id)?.schedule)
+    .sort((left, right) => compareText(right.createdAt, left.createdAt))
     .slice(0, MAX_BOOK_COUNT);
 
   return (
@@ -27,7 +29,7 @@ export function PlanInvitation({ books }: { books: readonly Book[] }): ReactNode
             <BookRow
               key={book.id}
               book={book}
-              trailing={
+              badge={
                 <Button
                   isCompact
                   variant="tonal"

@@ -20,7 +20,7 @@ export function CandidateItem({ candidate: { row, status } }: { candidate: Candi
     <BookRow
       book={row}
       subtitle={`${row.authors[0] ?? t('common:unknownAuthor')} · ${length}`}
-      trailing={<StatusBadge book={getStatusFields(status)} />}
+      badge={<StatusBadge book={getStatusFields(status)} />}
     />
   );
 }
