@@ -15,6 +15,7 @@ from accounts.models import User
 from catalog.matching import EntryIndex
 from catalog.models import CatalogBook
 from catalog.serializers import EditionSerializer
+from library.bulk import copy_rows
 from library.models import UserBook
 
 # Matching uses two alternative keys, which one unique constraint cannot express.
@@ -47,7 +48,8 @@ def link_books(user: User, books: list[UserBook]) -> None:
 @transaction.atomic
 def find_or_create_entry(user: User, edition: dict[str, Any]) -> CatalogBook:
     """Return the listed entry for `edition`, the validated data of an EditionSerializer."""
-    return _store_entries([_build_candidate(user, edition, is_listed=True)])[0]
+    [entry] = _store_entries([_build_candidate(user, edition, is_listed=True)])
+    return CatalogBook.objects.get(id=entry.id)
 
 
 @transaction.atomic
@@ -114,18 +116,22 @@ def _store_entries(candidates: Sequence[CatalogBook]) -> list[CatalogBook]:
     acquire_transaction_lock(WRITE_LOCK)
     index = EntryIndex(candidates)
     entries = []
-    changed_entries = {}
+    new_entries = []
+    newly_listed_entries = []
     for candidate in candidates:
         entry = index.find_match(candidate)
         if entry is None:
-            entry = changed_entries[candidate.id] = candidate
+            entry = candidate
+            new_entries.append(entry)
         elif candidate.is_listed and not entry.is_listed:
             _overwrite_entry(entry, candidate)
-            changed_entries[entry.id] = entry
+            newly_listed_entries.append(entry)
         index.add(entry)
         entries.append(entry)
+    copy_rows(new_entries)
+    # An upsert, because `bulk_update` does not recompute the derived columns.
     CatalogBook.objects.bulk_create(
-        changed_entries.values(),
+        newly_listed_entries,
         update_conflicts=True,
         unique_fields=["id"],
         update_fields=LISTING_FIELDS,
