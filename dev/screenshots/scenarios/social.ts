@@ -20,6 +20,13 @@ async function readProfileLink(phone: Phone, email: string): Promise<string> {
   return phone.getText(LINK).innerText();
 }
 
+async function switchToNewReader(phone: Phone): Promise<void> {
+  // The reload closes any open sheet, and the sync waits for the stored session to be restored.
+  await phone.page.reload();
+  await phone.sync();
+  await phone.signIn();
+}
+
 export default {
   async feed(phone, capture) {
     await phone.signIn(DEMO_EMAIL);
@@ -53,9 +60,9 @@ export default {
   },
 
   async blocking(phone, capture) {
-    await phone.signIn();
-    await phone.openLink('readers');
-    await phone.press('Jonah Whitlock');
+    const url = await readProfileLink(phone, 'jonah.whitlock@pacemark.test');
+    await switchToNewReader(phone);
+    await open(phone, url, 'Jonah Whitlock');
     await phone.press('More options');
     await phone.press('Block');
     await phone.waitForText('Block Jonah Whitlock?');
@@ -112,8 +119,7 @@ export default {
     await capture('share-book-active');
     await phone.press('Revoke link');
     await capture('share-book-revoking');
-    await phone.page.reload();
-    await phone.signIn();
+    await switchToNewReader(phone);
     await open(phone, url, 'Add to my library');
     await capture('shared-book-filled');
     await open(phone, 'b/revoked', 'No longer shared');
@@ -136,8 +142,7 @@ export default {
     await phone.press('Create link');
     const url = await phone.getText(LINK).innerText();
     await capture('share-card-active');
-    await phone.page.reload();
-    await phone.signIn();
+    await switchToNewReader(phone);
     await open(phone, url, 'Add to my library');
     await capture('shared-card-filled');
     await phone.page.goto(url);
@@ -151,7 +156,7 @@ export default {
 
   async privateProfileLink(phone, capture) {
     const url = await readProfileLink(phone, 'mei.tanaka@pacemark.test');
-    await phone.signIn();
+    await switchToNewReader(phone);
     await open(phone, url, 'Ask to follow');
     await capture('reader-private');
     await phone.press('Ask to follow');

@@ -1,24 +1,45 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar, Badge, Column, Row, Skeleton, SkeletonBlock, StatTile, Text } from '@/components';
 import { useMediaUri } from '@/features/media/useMediaUri';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useFormat } from '@/i18n/format';
 import { useAccount } from '@/runtime/hooks';
-import { radii, sizes } from '@/theme';
+import { getMaxFontScale, radii, sizes } from '@/theme';
 
 import { FollowButton } from './FollowButton';
 import type { ReaderProfile } from './queries';
 import { useReaderName } from './useReaderName';
 
 const AVATAR_SIZE = 76;
+const MIN_TILE_WIDTH = 86;
+
+function ProfileCounts({ counts }: { counts: NonNullable<ReaderProfile['counts']> }): ReactNode {
+  const { t } = useTranslation('social');
+  const format = useFormat();
+  const labelScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('gridSmall'));
+  const tiles = [
+    { label: t('reader.books'), count: counts.reading + counts.finished + counts.want },
+    { label: t('lists.followers'), count: counts.followers },
+    { label: t('lists.following'), count: counts.following },
+  ];
+  return (
+    <Row wrap gap="sm">
+      {tiles.map(({ label, count }) => (
+        <Row key={label} style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * labelScale }}>
+          <StatTile value={format.formatNumber(count)} label={label} />
+        </Row>
+      ))}
+    </Row>
+  );
+}
 
 export function ProfileHeader(props: { profile: ReaderProfile; token?: string }): ReactNode {
   const { profile, token } = props;
   const { reader, isPublic, counts } = profile;
   const { t } = useTranslation('social');
-  const format = useFormat();
   const { userId } = useAccount();
   const getLinkUrl = useLinkUrl();
   const name = useReaderName(reader);
@@ -38,16 +59,7 @@ export function ProfileHeader(props: { profile: ReaderProfile; token?: string })
           {profile.isFollower && <Badge label={t('reader.followsYou')} />}
         </Column>
       </Row>
-      {counts && (
-        <Row gap="sm" align="stretch">
-          <StatTile
-            value={format.formatNumber(counts.reading + counts.finished + counts.want)}
-            label={t('reader.books')}
-          />
-          <StatTile value={format.formatNumber(counts.followers)} label={t('lists.followers')} />
-          <StatTile value={format.formatNumber(counts.following)} label={t('lists.following')} />
-        </Row>
-      )}
+      {counts && <ProfileCounts counts={counts} />}
       {reader.id !== userId && (
         <FollowButton
           reader={reader}
