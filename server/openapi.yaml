@@ -2543,7 +2543,10 @@ components:
         joinedAt:
           type: string
           format: date-time
+        isProfileVisible:
+          type: boolean
       required:
+      - isProfileVisible
       - joinedAt
       - reader
       - role
@@ -3229,6 +3232,7 @@ components:
           format: uuid
           nullable: true
       required:
+      - author
       - canManage
       - closesAt
       - club

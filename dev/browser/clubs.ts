@@ -20,7 +20,7 @@ export function getDate(dayOffset: number): string {
 
 export function createClub(api: ApiClient, isPublic = true): Promise<Schemas['Club']> {
   const description = 'Ghosts, storms and unreliable narrators, every other Tuesday.';
-  return api.post('/api/v1/clubs', { body: { name: 'Night Owls', description, isPublic } });
+  return api.post('/api/v1/clubs', { body: { name: 'Gothic Tuesdays', description, isPublic } });
 }
 
 /** Adds a 300-page book that starts today. */

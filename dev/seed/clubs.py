@@ -13,10 +13,10 @@ from polls.models import Poll, PollOption
 
 # Each member's page in Middlemarch, or None for one who does not follow it.
 PAGES_BY_MEMBER_NAME = {
-    "Imogen Clarke": 610,
-    "Tomasz Nowak": 520,
-    "Adaeze Okafor": 470,
-    "Felix Brandt": 430,
+    "Imogen Clarke": 760,
+    "Tomasz Nowak": 640,
+    "Adaeze Okafor": 590,
+    "Felix Brandt": 470,
     "Mei Lin": 350,
     "Rafael Duarte": 280,
     "Hannah Weiss": 240,
@@ -93,7 +93,7 @@ def seed_slow_classics(users: list[User]) -> None:
     )
     create_read(club, "Persuasion", -75, -50)
     create_read(club, "Dracula", -48, -20)
-    create_read(club, "The Moonstone", 15, 42)
+    create_read(club, "North and South", 15, 42)
     current_read = create_read(club, "Middlemarch", -12, 13)
     follow_read(current_read, UserBook.objects.get(user=demo_user, title="Middlemarch"))
     for user, page in zip(users[1:], PAGES_BY_MEMBER_NAME.values(), strict=True):
@@ -121,7 +121,7 @@ def seed_lunch_club(admin: User, members: list[User]) -> None:
         slug="lunch-break-mysteries",
         description="A chapter with your sandwich. No spoilers before Friday.",
     )
-    create_read(club, "The Hound of the Baskervilles", -2, 19)
+    create_read(club, "The Moonstone", -2, 33)
     venues = {"The park": members[1:3], "The café on the corner": [admin]}
     create_poll(admin, club, "Where do we meet?", 4, venues)
 

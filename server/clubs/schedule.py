@@ -1,6 +1,7 @@
 """A club's reads and events, and the members who follow them."""
 
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -9,7 +10,8 @@ from django.shortcuts import get_object_or_404
 from rest_framework import status
 
 from catalog.models import CatalogBook
-from clubs.access import lock_club
+from clubs.access import lock_club, require_member
+from clubs.books import list_chosen_book
 from clubs.limits import MAX_EVENT_COUNT, MAX_READ_COUNT
 from clubs.models import ClubEvent, ClubMember, ClubRead, ClubReadOptIn
 from clubs.notifications import emit_club_changed, push_announcement, push_dates_changed
@@ -23,6 +25,15 @@ def create_read(club_id: UUID, book: CatalogBook, start_date: date, end_date: da
     _require_capacity(club.reads.all(), MAX_READ_COUNT, "too_many_reads")
     emit_club_changed(club_id)
     return club.reads.create(catalog_book=book, start_date=start_date, end_date=end_date)
+
+
+@transaction.atomic
+def create_chosen_read(
+    admin: ClubMember, book: dict[str, Any], start_date: date, end_date: date
+) -> ClubRead:
+    # The club is locked before the catalog, in the same order as by an account deletion.
+    lock_club(admin.club_id)
+    return create_read(admin.club_id, list_chosen_book(admin.user, book), start_date, end_date)
 
 
 @transaction.atomic
@@ -42,6 +53,8 @@ def delete_read(read: ClubRead) -> None:
 def opt_in(member: ClubMember, read_id: UUID, book_id: UUID) -> None:
     """Follow a read. It emits nothing to the club, where the timing would identify the member."""
     read = get_object_or_404(lock_club(member.club_id).reads, id=read_id)
+    # The member may have been removed before the lock was taken.
+    require_member(member.user, member.club_id)
     book = UserBook.objects.filter(user=member.user_id, id=book_id).first()
     if book is None:
         raise ApiError("book_not_synced", "book_id is not in the user's library on the server.")

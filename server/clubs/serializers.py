@@ -77,6 +77,7 @@ class ClubRoleSerializer(serializers.Serializer):
 class ClubMemberSerializer(ClubRoleSerializer):
     reader = ReaderSerializer(source="user.profile")
     joined_at = serializers.DateTimeField()
+    is_profile_visible = serializers.BooleanField()
 
 
 class ClubBanSerializer(serializers.Serializer):

@@ -75,7 +75,7 @@ class PollSerializer(serializers.Serializer):
 
     id = serializers.UUIDField()
     club = PollClubSerializer(allow_null=True)
-    author = ReaderSerializer(source="owner.profile", required=False)
+    author = ReaderSerializer(source="owner.profile")
     question = serializers.CharField()
     closes_at = serializers.DateTimeField()
     is_closed = serializers.BooleanField()

@@ -35,7 +35,7 @@ def create_poll(
 ) -> Poll:
     poll = Poll.objects.create(
         owner=owner,
-        club=club,
+        club=club and lock_club(club.id),
         question=question,
         closes_at=closes_at,
         share_token=create_share_token(),

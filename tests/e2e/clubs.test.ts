@@ -85,7 +85,9 @@ test('a moved deadline reaches a member’s plan once they accept it', async () 
   await phone.getText('Keep my plan').waitFor({ state: 'detached' });
   const endDates = await phone.page.evaluate(async () => {
     const account = await window.pacemark.runtime.session.restore();
-    return [...account!.library.store.getState().plans.values()].map((plan) => plan.schedule?.endDate);
+    return [...account!.library.store.getState().plans.values()].map(
+      (plan) => plan.schedule?.endDate,
+    );
   });
   expect(endDates).toEqual([getDate(20)]);
 });

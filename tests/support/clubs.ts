@@ -80,6 +80,7 @@ export function buildPoll(fields: Partial<Schemas['Poll']> = {}): Schemas['Poll'
   return {
     id: 'poll-1',
     club: { id: CLUB_ID, name: 'Slow Classics' },
+    author: { id: 'user-2', displayName: 'Mei Lin', avatarMediaId: null },
     question: 'Which evening?',
     closesAt: NEXT_WEEK,
     isClosed: false,

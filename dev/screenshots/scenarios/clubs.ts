@@ -21,7 +21,7 @@ export default {
     await phone.waitForText('Slow Classics');
     await capture('clubs-populated');
     await phone.press('Polls', 'tab');
-    await phone.waitForText('Which one do I take on holiday?');
+    await phone.waitForText('What do we read next?');
     await capture('polls-populated');
     await phone.press('Open poll: What do we read next?');
     await phone.waitForText('Revoke link');
@@ -48,7 +48,7 @@ export default {
     await phone.press('Pace', 'tab');
     await phone.waitForText('Middle half');
     await capture('club-pace');
-    await phone.press('The Moonstone', 'checkbox');
+    await phone.press('North and South', 'checkbox');
     await phone.waitForText('Hidden to protect readers');
     await capture('club-pace-hidden');
     await phone.press('Polls', 'tab');

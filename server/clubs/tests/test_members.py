@@ -111,3 +111,9 @@ def test_member_cannot_hide_from_an_admin_by_blocking(club, admin, member, club_
     Block.objects.create(blocker=member.user, blocked=admin.user)
 
     assert str(member.user_id) in list_member_ids(club_admin_client, club)
+
+
+def test_membership_does_not_open_a_private_profile(club, member_client):
+    [admin, member] = member_client.get(f"/api/v1/clubs/{club.id}/members").json()["results"]
+
+    assert (admin["isProfileVisible"], member["isProfileVisible"]) == (False, True)

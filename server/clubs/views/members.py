@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.generics import ListAPIView
@@ -14,6 +14,7 @@ from clubs.models import ClubBan, ClubMember
 from clubs.serializers import ClubBanSerializer, ClubMemberSerializer, ClubRoleSerializer
 from core.pagination import CursorPagination
 from core.requests import get_user, validate_input
+from social.visibility import get_visible_profiles
 
 
 class MemberPagination(CursorPagination):
@@ -26,7 +27,9 @@ class MemberListView(ListAPIView):
 
     def get_queryset(self) -> QuerySet[ClubMember]:
         viewer = require_member(get_user(self.request), self.kwargs["club_id"])
-        return ClubMember.objects.visible_to(viewer).select_related("user__profile")
+        members = ClubMember.objects.visible_to(viewer).select_related("user__profile")
+        visible_profile = get_visible_profiles(viewer.user).filter(user=OuterRef("user"))
+        return members.annotate(is_profile_visible=Exists(visible_profile))
 
 
 class MemberView(APIView):

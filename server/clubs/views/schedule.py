@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.db import transaction
 from django.db.models import OuterRef, Subquery
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -13,7 +12,6 @@ from rest_framework.views import APIView
 
 from clubs import schedule, serializers
 from clubs.access import require_admin, require_member
-from clubs.books import list_chosen_book
 from clubs.models import ClubEvent, ClubRead, ClubReadOptIn
 from clubs.pace import compute_pace
 from core.requests import get_user, validate_input
@@ -44,9 +42,7 @@ class ReadListView(APIView):
     def post(self, request: Request, club_id: UUID) -> Response:
         admin = require_admin(get_user(request), club_id)
         fields = validate_input(serializers.NewClubReadSerializer, request.data)
-        with transaction.atomic():
-            book = list_chosen_book(admin.user, fields.pop("book"))
-            read = schedule.create_read(club_id, book, **fields)
+        read = schedule.create_chosen_read(admin, **fields)
         return Response(serializers.ClubReadSummarySerializer(read).data, status.HTTP_201_CREATED)
 
 

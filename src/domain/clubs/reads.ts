@@ -1,8 +1,8 @@
 import { addDays, countDaysBetween } from '../dates';
-import { NO_EXCLUSIONS } from '../planning/readingDays';
-import { type BookRecords, getDefaultStartDate } from '../planning/replan';
+import { getReaderExclusions } from '../planning/exclusions';
+import { getDefaultStartDate } from '../planning/replan';
 import { computeSchedule, type ScheduleDraft } from '../planning/schedule';
-import type { CalendarDate } from '../records';
+import type { Book, CalendarDate, LibraryData } from '../records';
 
 const SUGGESTED_DAY_COUNT = 28;
 
@@ -34,26 +34,28 @@ export function suggestReadDates(reads: readonly ReadDates[], today: CalendarDat
 
 /** The plan that finishes the member's copy on the club's date. Null when none is possible. */
 export function proposeSchedule(
-  records: BookRecords,
+  book: Book,
   read: ReadDates,
+  { plans, logsByBookId }: Pick<LibraryData, 'plans' | 'logsByBookId'>,
   today: CalendarDate,
 ): ScheduleDraft | null {
-  const { unit, total, current } = records.book.progress;
+  const { unit, total, current } = book.progress;
   if (total === null) {
     return null;
   }
-  const previous = records.plan?.schedule;
-  const { excludedWeekdays, excludedDates } = previous ?? NO_EXCLUSIONS;
-  const firstDay = getDefaultStartDate(records, today);
+  const plan = plans.get(book.id);
+  const firstDay = getDefaultStartDate(
+    { book, plan, logs: logsByBookId.get(book.id) ?? [] },
+    today,
+  );
   const { schedule } = computeSchedule({
+    ...getReaderExclusions(plans, book.id),
     unit,
     total,
-    excludedWeekdays,
-    excludedDates,
     goal: { mode: 'endDate', endDate: read.endDate },
     startDate: read.startDate > firstDay ? read.startDate : firstDay,
     startValue: current,
-    distribution: previous?.distribution ?? 'fixed',
+    distribution: plan?.schedule?.distribution ?? 'fixed',
   });
   return schedule ?? null;
 }

@@ -4,20 +4,21 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Row, Text } from '@/components';
 import { type FollowedRead, listReplanOffers } from '@/domain/clubs/schedule';
+import { getDailyPace } from '@/domain/planning/schedule';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
+import { usePlanText } from '@/features/planning/usePlanText';
 import { useFormat } from '@/i18n/format';
 import { useApi, useLibrary, useToday } from '@/runtime/hooks';
 
 import { useClubMutation } from './useClubMutation';
 import { useOpenClubPlan, useProposedSchedule } from './useClubPlan';
 import { acknowledgeEndDate, useClubSchedule } from './useClubSchedule';
-import { useClubText } from './useClubText';
 
 function ReplanOffer({ read, book }: { read: FollowedRead; book: Book }): ReactNode {
   const { t } = useTranslation('clubs');
   const format = useFormat();
-  const text = useClubText();
+  const { formatPace } = usePlanText();
   const api = useApi();
   const openPlan = useOpenClubPlan(read);
   const schedule = useProposedSchedule(book, read);
@@ -36,7 +37,8 @@ function ReplanOffer({ read, book }: { read: FollowedRead; book: Book }): ReactN
           </Text>
           <Text variant="small" color="textMuted">
             {t('offer.moved', { date: format.formatDate(read.acknowledgedEndDate) })}{' '}
-            {schedule && t('offer.pace', { amount: text.formatDailyAmount(schedule) })}
+            {schedule &&
+              t('offer.pace', { pace: formatPace(getDailyPace(schedule), schedule.unit) })}
           </Text>
         </Column>
       </Row>

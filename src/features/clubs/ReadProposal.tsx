@@ -5,20 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Text } from '@/components';
 import { findLibraryCopy } from '@/domain/catalog/findLibraryCopy';
 import { createBook } from '@/domain/defaults';
+import { getDailyPace } from '@/domain/planning/schedule';
 import { useAddCatalogBook } from '@/features/catalog/useAddCatalogBook';
+import { usePlanText } from '@/features/planning/usePlanText';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useLibrary } from '@/runtime/hooks';
 
 import type { ClubRead } from './clubQueries';
 import { useClubMutation } from './useClubMutation';
 import { useOpenClubPlan, useProposedSchedule } from './useClubPlan';
-import { useClubText } from './useClubText';
 
 /** Shows what a read would ask of the member each day, and opts them in. */
 export function ReadProposal({ clubId, read }: { clubId: string; read: ClubRead }): ReactNode {
   const { t } = useTranslation('clubs');
   const format = useFormat();
-  const text = useClubText();
+  const { formatPace } = usePlanText();
   const { api, sync } = useAccount();
   const addCatalogBook = useAddCatalogBook();
   const openPlan = useOpenClubPlan(read);
@@ -55,7 +56,7 @@ export function ReadProposal({ clubId, read }: { clubId: string; read: ClubRead 
         <Banner
           tone="accent"
           icon={CalendarCheck}
-          title={t('reads.proposal', { amount: text.formatDailyAmount(schedule) })}
+          title={t('reads.proposal', { pace: formatPace(getDailyPace(schedule), schedule.unit) })}
           message={t('reads.proposalDays', {
             count: schedule.milestones.length,
             date: format.formatDate(read.endDate),

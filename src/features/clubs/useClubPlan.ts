@@ -9,17 +9,16 @@ import { useLibrary, useToday } from '@/runtime/hooks';
 /** The plan that the editor would propose for `book`, which need not be in the library yet. */
 export function useProposedSchedule(book: Book, read: ReadDates): ScheduleDraft | null {
   const today = useToday();
-  const plan = useLibrary((data) => data.plans.get(book.id));
-  const logs = useLibrary((data) => data.logsByBookId.get(book.id));
+  const plans = useLibrary((data) => data.plans);
+  const logsByBookId = useLibrary((data) => data.logsByBookId);
   return useMemo(
-    () => proposeSchedule({ book, plan, logs: logs ?? [] }, read, today),
-    [book, plan, logs, read, today],
+    () => proposeSchedule(book, read, { plans, logsByBookId }, today),
+    [book, read, plans, logsByBookId, today],
   );
 }
 
 /** Opens the plan editor on the club's dates. Nothing is stored until the member saves there. */
-export function useOpenClubPlan(read: ReadDates): (bookId: string) => void {
+export function useOpenClubPlan({ startDate, endDate }: ReadDates): (bookId: string) => void {
   const navigation = useNavigation();
-  const dates = { startDate: read.startDate, endDate: read.endDate };
-  return (bookId) => navigation.navigate('PlanEditor', { bookId, ...dates });
+  return (bookId) => navigation.navigate('PlanEditor', { bookId, startDate, endDate });
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ReadDates } from '@/domain/clubs/reads';
-import { getDailyPace, type ScheduleDraft } from '@/domain/planning/schedule';
 import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
 
@@ -12,8 +11,6 @@ interface ClubText {
   formatCaption(club: ClubSummary): string;
   /** "30 Dec to 24 Jan", with the year when the read ends in another one. */
   formatDates(read: ReadDates): string;
-  /** "34 pages" */
-  formatDailyAmount(schedule: ScheduleDraft): string;
 }
 
 export function useClubText(): ClubText {
@@ -28,7 +25,5 @@ export function useClubText(): ClubText {
         start: format.formatDate(startDate, 'dayMonth'),
         end: format.formatDate(endDate, endDate.startsWith(year) ? 'dayMonth' : 'withYear'),
       }),
-    formatDailyAmount: (schedule) =>
-      format.formatAmount(Math.ceil(getDailyPace(schedule)), schedule.unit),
   };
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Column, Row, Text, Touchable } from '@/components';
 import { computePollResults } from '@/domain/clubs/polls';
+import { getLocalDate, getLocalTime } from '@/domain/dates';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
+import { useReaderName } from '@/features/social/useReaderName';
 import { useFormat } from '@/i18n/format';
-import { useApi, useToday } from '@/runtime/hooks';
+import { useApi } from '@/runtime/hooks';
 import { useTheme } from '@/theme';
 
 import { NextReadAction } from './NextReadAction';
@@ -23,7 +25,8 @@ interface PollCardProps {
 function PollStatus({ poll, showsAudience }: PollCardProps): ReactNode {
   const { t } = useTranslation('polls');
   const format = useFormat();
-  const today = useToday();
+  const name = useReaderName(poll.author);
+  const closesAt = new Date(poll.closesAt);
   return (
     <>
       <Row gap="sm" justify="space-between" wrap>
@@ -34,12 +37,15 @@ function PollStatus({ poll, showsAudience }: PollCardProps): ReactNode {
         <Text variant="small" color="textMuted">
           {poll.isClosed
             ? t('voteCount', { count: computePollResults(poll.voteCounts ?? []).voteCount })
-            : t('closes', { date: format.formatInstant(poll.closesAt, today) })}
+            : t('closes', {
+                date: format.formatDate(getLocalDate(closesAt)),
+                time: format.formatTime(getLocalTime(closesAt)),
+              })}
         </Text>
       </Row>
       {showsAudience && (
         <Text variant="caption" numberOfLines={1}>
-          {poll.club?.name ?? t('standalone')}
+          {poll.club?.name ?? t('standalone', { name })}
         </Text>
       )}
     </>

@@ -7,17 +7,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, type MenuItem, MenuSheet, useConfirm } from '@/components';
+import { refreshClubs } from '@/features/clubs/clubQueries';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
 import { useSheet } from '@/features/common/useSheet';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
-import { useApi } from '@/runtime/hooks';
+import { useBlockItem } from '@/features/social/useBlockItem';
+import { useAccount } from '@/runtime/hooks';
 
 import type { Poll } from './pollQueries';
 
 export function PollMenu({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation(['polls', 'common']);
   const navigation = useNavigation();
-  const api = useApi();
+  const { api, queryClient, userId } = useAccount();
   const confirm = useConfirm();
   const menu = useSheet();
   const reportSheet = useSheet();
@@ -44,18 +46,25 @@ export function PollMenu({ poll }: { poll: Poll }): ReactNode {
     }
   }
 
-  const items: MenuItem[] = [
-    poll.canManage
-      ? {
+  const blockItem = useBlockItem(poll.author, () => {
+    navigation.goBack();
+    void refreshClubs(queryClient);
+  });
+  const items: MenuItem[] = poll.canManage
+    ? [
+        {
           label: t('menu.delete'),
           icon: Trash,
           tone: 'error',
           onPress: () => confirmAction('delete'),
-        }
-      : { label: t('menu.report'), icon: Flag, onPress: reportSheet.open },
-  ];
+        },
+      ]
+    : [{ label: t('menu.report'), icon: Flag, onPress: reportSheet.open }];
   if (poll.canManage && !poll.isClosed) {
     items.unshift({ label: t('menu.close'), icon: Lock, onPress: () => confirmAction('close') });
+  }
+  if (poll.author.id !== userId) {
+    items.push(blockItem);
   }
 
   return (

@@ -41,7 +41,7 @@ export function RemovedMembersScreen({ route }: ScreenProps<'RemovedMembers'>): 
           <ListItemFrame index={index} count={query.data?.length ?? 0}>
             <ListRow
               title={reader.displayName || t('common:unnamedReader')}
-              leading={<UserAvatar user={reader} />}
+              leading={<UserAvatar user={{ ...reader, avatarMediaId: null }} />}
               trailing={
                 <Button
                   isCompact

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@/domain/dates';
 
@@ -13,7 +13,14 @@ function createServerWithMember() {
   const server = createClubServer();
   const reader = { id: 'user-2', displayName: 'Mei Lin', avatarMediaId: null };
   server.router.on('get', '/api/v1/clubs/{clubId}/members', () => ({
-    results: [{ reader, role: 'member' as const, joinedAt: '2026-12-01T12:00:00Z' }],
+    results: [
+      {
+        reader,
+        role: 'member' as const,
+        joinedAt: '2026-12-01T12:00:00Z',
+        isProfileVisible: false,
+      },
+    ],
     nextCursor: null,
   }));
   return server;
@@ -127,6 +134,21 @@ test('removing a member asks first', async () => {
 
   await screen.findByText('Member removed');
   expect(remove).toHaveBeenCalledWith('user-2');
+});
+
+test('a member can block another whose profile is private', async () => {
+  const { router, state } = createServerWithMember();
+  state.club.role = 'member';
+  const block = jest.fn();
+  router.on('put', '/api/v1/blocks/{userId}', ({ path }) => block(path.userId));
+  await renderApp({ router, path: `${CLUB_PATH}?tab=members` });
+
+  await press(/^Mei Lin/);
+  await press(/^Block/);
+  await screen.findByText('Block Mei Lin?');
+  await press(/^Block/);
+
+  await waitFor(() => expect(block).toHaveBeenCalledWith('user-2'));
 });
 
 test('the last admin who tries to leave is taken to the members', async () => {

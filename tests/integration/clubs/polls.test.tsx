@@ -43,7 +43,9 @@ describe('a poll', () => {
 
     poll.voteCounts = [1, 1];
     const payload = { pollId: poll.id };
-    await act(async () => services.liveConnection.fireEvent(`club:${CLUB_ID}`, 'pollChanged', payload));
+    await act(async () =>
+      services.liveConnection.fireEvent(`club:${CLUB_ID}`, 'pollChanged', payload),
+    );
 
     expect(await screen.findByText(/^2 votes/)).toBeOnTheScreen();
   });

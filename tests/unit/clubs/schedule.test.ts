@@ -2,13 +2,18 @@ import { proposeSchedule } from '@/domain/clubs/reads';
 import { listClubDates, listReplanOffers } from '@/domain/clubs/schedule';
 
 import { buildFollowedRead, buildPlan } from '../../support/clubs';
-import { buildBook, indexById, TODAY } from '../../support/records';
+import { buildBook, buildLibraryData, indexById, TODAY } from '../../support/records';
 
 const book = buildBook();
 const movedRead = buildFollowedRead(book, { acknowledgedEndDate: '2027-01-21' });
 
-function countOffers({ read = movedRead, books = [book], plans = [buildPlan(book, '2027-01-21')] }) {
-  return listReplanOffers([read], { books: indexById(books), plans: indexById(plans) }, TODAY).length;
+function countOffers({
+  read = movedRead,
+  books = [book],
+  plans = [buildPlan(book, '2027-01-21')],
+}) {
+  return listReplanOffers([read], { books: indexById(books), plans: indexById(plans) }, TODAY)
+    .length;
 }
 
 describe('listClubDates', () => {
@@ -52,9 +57,10 @@ describe('proposeSchedule', () => {
   const read = { startDate: '2027-01-04', endDate: '2027-01-21' };
 
   test('uses the member’s edition and days off', () => {
-    const plan = buildPlan(book, '2027-02-28', [0, 6]);
+    const otherPlan = buildPlan(buildBook(), '2027-02-28', [0, 6]);
+    const data = buildLibraryData({ plans: indexById([otherPlan]) });
 
-    const { milestones } = proposeSchedule({ book, plan, logs: [] }, read, TODAY)!;
+    const { milestones } = proposeSchedule(book, read, data, TODAY)!;
 
     expect(milestones).toHaveLength(8);
     expect(milestones.at(-1)).toEqual({ date: read.endDate, targetValue: 300 });
@@ -63,14 +69,14 @@ describe('proposeSchedule', () => {
   test('waits for the start of an upcoming read', () => {
     const upcomingRead = { ...read, startDate: '2027-01-19' };
 
-    const schedule = proposeSchedule({ book, plan: undefined, logs: [] }, upcomingRead, TODAY);
+    const schedule = proposeSchedule(book, upcomingRead, buildLibraryData(), TODAY);
 
     expect(schedule?.milestones[0]).toEqual({ date: '2027-01-19', targetValue: 100 });
   });
 
   test('proposes nothing for a book of unknown length', () => {
-    const records = { book: buildBook({ pageCount: null }), plan: undefined, logs: [] };
+    const copy = buildBook({ pageCount: null });
 
-    expect(proposeSchedule(records, read, TODAY)).toBeNull();
+    expect(proposeSchedule(copy, read, buildLibraryData(), TODAY)).toBeNull();
   });
 });
