@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Column, Row, Text } from '@/components';
+import { Button, Card, Row, Text } from '@/components';
 import { type FollowedRead, listReplanOffers } from '@/domain/clubs/schedule';
 import { getDailyPace } from '@/domain/planning/schedule';
 import type { Book } from '@/domain/records';
@@ -11,6 +11,7 @@ import { usePlanText } from '@/features/planning/usePlanText';
 import { useFormat } from '@/i18n/format';
 import { useApi, useLibrary, useToday } from '@/runtime/hooks';
 
+import { CoverLayout } from './CoverLayout';
 import { useClubMutation } from './useClubMutation';
 import { useOpenClubPlan, useProposedSchedule } from './useClubPlan';
 import { acknowledgeEndDate, useClubSchedule } from './useClubSchedule';
@@ -26,22 +27,18 @@ function ReplanOffer({ read, book }: { read: FollowedRead; book: Book }): ReactN
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <BookCover book={book} width={44} />
-        <Column fill gap="xs">
-          <Text variant="caption" color="info" numberOfLines={1}>
-            {read.clubName}
-          </Text>
-          <Text variant="bodyStrong" numberOfLines={4}>
-            {t('offer.title', { title: book.title, date: format.formatDate(read.endDate) })}
-          </Text>
-          <Text variant="small" color="textMuted">
-            {t('offer.moved', { date: format.formatDate(read.acknowledgedEndDate) })}{' '}
-            {schedule &&
-              t('offer.pace', { pace: formatPace(getDailyPace(schedule), schedule.unit) })}
-          </Text>
-        </Column>
-      </Row>
+      <CoverLayout align="flex-start" cover={<BookCover book={book} width={44} />}>
+        <Text variant="caption" color="info" numberOfLines={1}>
+          {read.clubName}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={4}>
+          {t('offer.title', { title: book.title, date: format.formatDate(read.endDate) })}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {t('offer.moved', { date: format.formatDate(read.acknowledgedEndDate) })}{' '}
+          {schedule && t('offer.pace', { pace: formatPace(getDailyPace(schedule), schedule.unit) })}
+        </Text>
+      </CoverLayout>
       <Row gap="sm" wrap>
         <Button
           isCompact

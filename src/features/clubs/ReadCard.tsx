@@ -7,6 +7,7 @@ import { BookCover } from '@/features/common/BookCover';
 import { useLibrary, useToday } from '@/runtime/hooks';
 
 import type { Club, ClubRead } from './clubQueries';
+import { CoverLayout } from './CoverLayout';
 import { OwnProgress } from './OwnProgress';
 import { ReadMenu } from './ReadMenu';
 import { ReadProposal } from './ReadProposal';
@@ -25,26 +26,21 @@ export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactN
 
   return (
     <Card>
-      <Row gap="lg" align="flex-start">
-        <BookCover book={read.book} width={68} />
-        <Column fill gap="xs">
-          <Row align="flex-start">
-            <Column fill gap="xs">
-              <Text variant="title" numberOfLines={3}>
-                {read.book.title}
-              </Text>
-              <Text variant="small" color="textMuted" numberOfLines={2}>
-                {read.book.authors.join(', ') || t('common:unknownAuthor')}
-              </Text>
-            </Column>
-            <ReadMenu club={club} read={read} />
-          </Row>
-          <Text variant="label">{text.formatDates(read)}</Text>
-          <Row>
+      <CoverLayout cover={<BookCover book={read.book} width={76} />}>
+        <Text variant="title" numberOfLines={3}>
+          {read.book.title}
+        </Text>
+        <Text variant="small" color="textMuted" numberOfLines={2}>
+          {read.book.authors.join(', ') || t('common:unknownAuthor')}
+        </Text>
+        <Row>
+          <Column fill gap="xs" align="flex-start">
+            <Text variant="label">{text.formatDates(read)}</Text>
             <Badge tone="info" label={countdown} />
-          </Row>
-        </Column>
-      </Row>
+          </Column>
+          <ReadMenu club={club} read={read} />
+        </Row>
+      </CoverLayout>
       {ownBook ? (
         <OwnProgress read={read} book={ownBook} />
       ) : (

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Column, Row, Text, Touchable } from '@/components';
+import { Text, Touchable } from '@/components';
+import { CoverLayout } from '@/features/clubs/CoverLayout';
 import { BookCover } from '@/features/common/BookCover';
 import { useFormat } from '@/i18n/format';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
@@ -36,30 +37,36 @@ export function PollOptionRow(props: PollOptionRowProps): ReactNode {
     'aria-label': [option.label, note, result].filter(Boolean).join(', '),
     style: [styles.option, isHighlighted && styles.highlighted],
   };
+  const cover = option.imageMediaId ? (
+    <PollImage mediaId={option.imageMediaId} size={88} />
+  ) : (
+    option.book && <BookCover book={option.book} width={44} />
+  );
+  const status = result ? (
+    <Text variant="heading">{result}</Text>
+  ) : (
+    <Circle size={20} color={colors.textMuted} />
+  );
   const content = (
     <>
       <Animated.View style={[styles.bar, isHighlighted && styles.highlightedBar, barWidth]} />
-      <Row gap="md" style={[styles.content, option.kind === 'text' && styles.textContent]}>
-        {option.book && <BookCover book={option.book} width={44} />}
-        {option.imageMediaId !== null && <PollImage mediaId={option.imageMediaId} size={88} />}
-        <Column fill>
-          <Text variant="bodyStrong" numberOfLines={6}>
-            {option.label}
-          </Text>
-          {note ? (
-            <Text variant="small" color="textMuted" numberOfLines={2}>
-              {note}
+      <View style={[styles.content, !cover && styles.textContent]}>
+        <CoverLayout
+          cover={cover}
+          trailing={isPending ? <ActivityIndicator color={colors.accent} /> : status}
+        >
+          <View>
+            <Text variant="bodyStrong" numberOfLines={6}>
+              {option.label}
             </Text>
-          ) : null}
-        </Column>
-        {isPending ? (
-          <ActivityIndicator color={colors.accent} />
-        ) : result ? (
-          <Text variant="heading">{result}</Text>
-        ) : (
-          <Circle size={20} color={colors.textMuted} />
-        )}
-      </Row>
+            {note ? (
+              <Text variant="small" color="textMuted" numberOfLines={2}>
+                {note}
+              </Text>
+            ) : null}
+          </View>
+        </CoverLayout>
+      </View>
     </>
   );
   return onPress ? (
@@ -83,6 +90,11 @@ const useStyles = createStyles((colors) => ({
   highlighted: { borderColor: colors.accent },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.surfaceRaised },
   highlightedBar: { backgroundColor: colors.accentTint },
-  content: { minHeight: 54, padding: spacing.sm, paddingRight: spacing.lg },
+  content: {
+    minHeight: 54,
+    justifyContent: 'center',
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+  },
   textContent: { paddingLeft: spacing.lg },
 }));

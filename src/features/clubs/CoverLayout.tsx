@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Column, Row } from '@/components';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+interface CoverLayoutProps {
+  cover: ReactNode;
+  /** Stays at the end of the cover's row. */
+  trailing?: ReactNode;
+  align?: 'center' | 'flex-start';
+  children: ReactNode;
+}
+
+/** Text beside a cover, or below it when the text is large. */
+export function CoverLayout({
+  cover,
+  trailing,
+  align = 'center',
+  children,
+}: CoverLayoutProps): ReactNode {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE && Boolean(cover);
+  return (
+    <Column gap="xs">
+      <Row gap="md" align={align}>
+        {cover}
+        <Column fill gap="xs">
+          {!isStacked && children}
+        </Column>
+        {trailing}
+      </Row>
+      {isStacked && children}
+    </Column>
+  );
+}
