@@ -29,9 +29,14 @@ def create_poll_response(user: User, poll_id: UUID, code: int = status.HTTP_200_
     return Response(PollSerializer(get_object_or_404(list_polls(user), id=poll_id)).data, code)
 
 
+class PollPagination(CursorPagination):
+    # A poll's card fills most of a screen.
+    page_size = 10
+
+
 class PollListView(ListAPIView):
     serializer_class = PollSerializer
-    pagination_class = CursorPagination
+    pagination_class = PollPagination
 
     def get_queryset(self) -> QuerySet[Poll]:
         return list_polls(get_user(self.request))
@@ -48,7 +53,7 @@ class PollListView(ListAPIView):
 
 class ClubPollListView(ListAPIView):
     serializer_class = PollSerializer
-    pagination_class = CursorPagination
+    pagination_class = PollPagination
 
     def get_queryset(self) -> QuerySet[Poll]:
         member = require_member(get_user(self.request), self.kwargs["club_id"])

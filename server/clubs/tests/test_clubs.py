@@ -1,8 +1,9 @@
 import pytest
 
+from accounts.deletion import delete_account
 from clubs.models import Club, Role
 from clubs.services import hand_over_clubs
-from clubs.tests.factories import ClubFactory, ClubMemberFactory, ClubReadFactory
+from clubs.tests.factories import ClubFactory, ClubMemberFactory, ClubReadFactory, follow_read
 
 
 def test_creator_is_the_admin_of_a_private_club_without_an_invite(user_client):
@@ -79,3 +80,12 @@ def test_hand_over_by_a_member_keeps_the_club(admin, member):
     hand_over_clubs(member.user)
 
     assert Club.objects.get().created_by == admin.user
+
+
+def test_read_outlives_the_account_that_listed_its_book(club, member):
+    read = ClubReadFactory(club=club, catalog_book__created_by=member.user)
+    follow_read(read, member)
+
+    delete_account(member.user)
+
+    assert (club.reads.get(), read.opt_ins.count()) == (read, 0)

@@ -9,7 +9,7 @@ import { getLocalDate, getLocalTime } from '@/domain/dates';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
 import { useReaderName } from '@/features/social/useReaderName';
 import { useFormat } from '@/i18n/format';
-import { useApi } from '@/runtime/hooks';
+import { useAccount, useApi } from '@/runtime/hooks';
 import { useTheme } from '@/theme';
 
 import { NextReadAction } from './NextReadAction';
@@ -26,6 +26,7 @@ function PollStatus({ poll, showsAudience }: PollCardProps): ReactNode {
   const { t } = useTranslation('polls');
   const format = useFormat();
   const name = useReaderName(poll.author);
+  const isOwn = poll.author.id === useAccount().userId;
   const closesAt = new Date(poll.closesAt);
   return (
     <>
@@ -45,7 +46,7 @@ function PollStatus({ poll, showsAudience }: PollCardProps): ReactNode {
       </Row>
       {showsAudience && (
         <Text variant="caption" numberOfLines={1}>
-          {poll.club?.name ?? t('standalone', { name })}
+          {poll.club?.name ?? (isOwn ? t('ownStandalone') : t('standalone', { name }))}
         </Text>
       )}
     </>

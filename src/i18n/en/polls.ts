@@ -8,6 +8,7 @@ export default {
   live: 'Live',
   closed: 'Closed',
   closes: 'Closes {{date}}, {{time}}',
+  ownStandalone: 'Asked by you',
   standalone: 'Asked by {{name}}',
   open: 'Open poll: {{question}}',
   voteCount_one: '{{count}} vote',
