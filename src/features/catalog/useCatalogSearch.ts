@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
-import { useDebouncedValue } from '@/features/social/useDebouncedValue';
+import { useDebouncedValue } from '@/features/common/useDebouncedValue';
 import { useApi } from '@/runtime/hooks';
 
 export const MAX_QUERY_LENGTH = 200;

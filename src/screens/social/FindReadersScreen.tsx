@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader, Button, Column, EmptyState, Screen, SearchField, Text } from '@/components';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/domain/limits';
-import { useDebouncedValue } from '@/features/social/useDebouncedValue';
+import { useDebouncedValue } from '@/features/common/useDebouncedValue';
 import { useReaderSearch } from '@/features/social/queries';
 import { FollowActions } from '@/features/social/ReaderActions';
 import { ReaderList } from '@/features/social/ReaderList';
