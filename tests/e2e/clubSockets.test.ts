@@ -87,7 +87,7 @@ test('revoking the link of a poll ends its holder’s live updates', async () =>
   await guest.join(`poll:${poll.id}`);
 
   await owner.api.delete('/api/v1/polls/{pollId}/link', { path: { pollId: poll.id } });
-  expect(await guest.takeMessages()).toEqual(['pollChanged']);
+  expect(await guest.takeMessages()).toEqual(['pollChanged', 'removed']);
   await vote(owner.api, poll);
 
   expect(await guest.takeMessages()).toEqual([]);

@@ -41,7 +41,7 @@ export function usePollUpdates({ id, club, closesAt, isClosed }: Poll): void {
   useLiveQueries(
     room,
     POLLS_KEY,
-    ({ name, payload }) => name === 'reconnect' || payload.pollId === id,
+    ({ name, payload }) => name !== 'pollChanged' || payload.pollId === id,
   );
 
   useEffect(() => {
