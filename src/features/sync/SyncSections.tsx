@@ -1,11 +1,14 @@
 /** The sections of the sync screen. Each is absent while it has nothing to report. */
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Quote from 'lucide-react-native/icons/quote';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Banner, Button, Row, Section, StatTile, Text, useToast } from '@/components';
+import { Banner, Button, ListGroup, ListRow, Section, Text, useToast } from '@/components';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useLibrary } from '@/runtime/hooks';
 import type { StoredRecord } from '@/state/library/storedRecord';
@@ -132,23 +135,29 @@ export function RejectedFilesNotice(): ReactNode {
 export function LibraryCountsSection(): ReactNode {
   const { t } = useTranslation('sync');
   const { formatNumber } = useFormat();
-  const counts = {
-    books: useLibrary((data) => data.books.size),
-    plans: useLibrary((data) => [...data.plans.values()].filter((plan) => plan.schedule).length),
-    annotations: useLibrary((data) => data.annotations.size),
-  };
+  const bookCount = useLibrary((data) => data.books.size);
+  const planCount = useLibrary(
+    (data) => [...data.plans.values()].filter((plan) => plan.schedule).length,
+  );
+  const annotationCount = useLibrary((data) => data.annotations.size);
   return (
-    counts.books > 0 && (
+    bookCount > 0 && (
       <Section title={t('library.title')}>
-        <Row gap="sm" align="stretch">
-          {(['books', 'plans', 'annotations'] as const).map((name) => (
-            <StatTile
-              key={name}
-              value={formatNumber(counts[name])}
-              label={t(`library.${name}`, { count: counts[name] })}
-            />
-          ))}
-        </Row>
+        <ListGroup>
+          <ListRow icon={BookOpen} title={t('library.books')} value={formatNumber(bookCount)} />
+          <ListRow
+            icon={CalendarDays}
+            tone="success"
+            title={t('library.plans')}
+            value={formatNumber(planCount)}
+          />
+          <ListRow
+            icon={Quote}
+            tone="info"
+            title={t('library.annotations')}
+            value={formatNumber(annotationCount)}
+          />
+        </ListGroup>
       </Section>
     )
   );
