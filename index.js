@@ -1,7 +1,7 @@
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 
-import { createElement } from 'react';
+import { createElement, useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name } from './app.json';
@@ -25,4 +25,14 @@ const runtime = getRuntime(services);
 startAlerts(runtime);
 registerWidgetTask(renderWidget);
 
-AppRegistry.registerComponent(name, () => () => createElement(App, { services }));
+/** On iOS, SceneDelegate.swift passes the link that opened the app as `launchUrl`. */
+function Root({ launchUrl }) {
+  useEffect(() => {
+    if (launchUrl) {
+      runtime.incomingLinks.receive(launchUrl);
+    }
+  }, [launchUrl]);
+  return createElement(App, { services });
+}
+
+AppRegistry.registerComponent(name, () => Root);
