@@ -18,6 +18,14 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+    <!-- WidgetImageProvider looks up the home screen app. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.HOME" />
+        </intent>
+    </queries>
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -87,6 +95,16 @@
             </intent-filter>
             <meta-data android:name="android.appwidget.provider" android:resource="@xml/quote_widget" />
         </receiver>
+
+        <!-- The library's provider serves the widgets' bitmaps to every app. -->
+        <provider
+            android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            tools:node="remove" />
+        <provider
+            android:name=".widgets.WidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            android:exported="true" />
 
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
     </application>
