@@ -9,6 +9,7 @@ import {
 import BlobUtil from 'react-native-blob-util';
 
 import type { FilePicker, PickedFile } from '../core';
+import { convertUriToPath } from './fileUris';
 
 /** A picked file can be a `content://` address or live in a cloud drive, so it has no path. */
 async function copyToCache(uri: string): Promise<string> {
@@ -19,7 +20,7 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`Copying ${uri} failed: ${copy.copyError}`);
   }
-  return decodeURI(copy.localUri.replace(/^file:\/\//, ''));
+  return convertUriToPath(copy.localUri);
 }
 
 async function readAndDelete(path: string): Promise<Uint8Array> {

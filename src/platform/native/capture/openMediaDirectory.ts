@@ -2,17 +2,14 @@ import BlobUtil from 'react-native-blob-util';
 
 import type { MediaDirectory } from '@/platform/capture';
 
+import { convertPathToUri, convertUriToPath } from '../fileUris';
+
 /** The longest pause in a transfer. A large file may take longer in total. */
 const IDLE_TIMEOUT_MS = 30_000;
 /** On Android the library sets no read timeout for downloads, so they get a total one. */
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 const { fs } = BlobUtil;
-
-/** The library's file functions take paths, not URIs. */
-function getPath(uri: string): string {
-  return decodeURI(uri.replace(/^file:\/\//, ''));
-}
 
 async function removePath(path: string): Promise<void> {
   if (await fs.exists(path)) {
@@ -40,8 +37,8 @@ export function openMediaDirectory(directoryName: string): MediaDirectory {
     async importFile(sourceUri, fileName) {
       await createDirectory();
       // On Android `mv` cannot cross volumes, and a captured view may be in the external cache.
-      await fs.cp(getPath(sourceUri), getFilePath(fileName));
-      await removePath(getPath(sourceUri));
+      await fs.cp(convertUriToPath(sourceUri), getFilePath(fileName));
+      await removePath(convertUriToPath(sourceUri));
     },
     async listFiles() {
       const files = (await fs.exists(directoryPath)) ? await fs.lstat(directoryPath) : [];
@@ -52,7 +49,7 @@ export function openMediaDirectory(directoryName: string): MediaDirectory {
     },
     async findUri(fileName) {
       const path = getFilePath(fileName);
-      return (await fs.exists(path)) ? encodeURI(`file://${path}`) : null;
+      return (await fs.exists(path)) ? convertPathToUri(path) : null;
     },
     async uploadFile(fileName, { url, headers }) {
       const response = await BlobUtil.config({ timeout: IDLE_TIMEOUT_MS }).fetch(
