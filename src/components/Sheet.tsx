@@ -1,7 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
-import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+import ActionSheet, { type ActionSheetRef, useScrollHandlers } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyles, radii, sizes, spacing, type Tone, useTheme } from '@/theme';
@@ -11,6 +14,12 @@ import { ListGroup, ListRow } from './List';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
+
+/**
+ * iOS dismisses an unmounted modal window asynchronously and reports nothing. Until it is gone, the
+ * next sheet, picker or share sheet fails to appear.
+ */
+const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 80 : 0;
 
 export interface SheetControl {
   isOpen: boolean;
@@ -24,35 +33,83 @@ interface SheetProps extends SheetControl {
   children: ReactNode;
 }
 
+function hideSheet(sheet: ActionSheetRef | null): void {
+  if (sheet?.isOpen()) {
+    sheet.hide();
+  }
+}
+
+/**
+ * The library's own ScrollView passes `simultaneousHandlers`, which in Gesture Handler 3 only the
+ * legacy component reads. Without it the sheet's drag and the scroll cancel each other.
+ */
+function SheetContent({ children }: { children: ReactNode }): ReactNode {
+  const { height } = useWindowDimensions();
+  const scrollHandlers = useScrollHandlers<LegacyScrollView>();
+  return (
+    <LegacyScrollView
+      {...scrollHandlers}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ maxHeight: height * 0.84 }}
+    >
+      {children}
+    </LegacyScrollView>
+  );
+}
+
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const navigation = useContext(NavigationContext);
   const isMotionReduced = useReducedMotion();
   const sheet = useRef<ActionSheetRef>(null);
+  const [isDismissing, setDismissing] = useState(false);
 
   useEffect(() => {
-    if (isOpen) {
-      sheet.current?.show();
-    } else if (sheet.current?.isOpen()) {
-      sheet.current.hide();
+    if (!isOpen) {
+      hideSheet(sheet.current);
+      return undefined;
     }
-  }, [isOpen]);
+    sheet.current?.show();
+    // A link or a notification can open another screen, which the sheet would cover.
+    return navigation?.addListener('blur', () => hideSheet(sheet.current));
+  }, [isOpen, navigation]);
+
+  // The library calls its `onClose` while its modal window is still mounted.
+  const finishClosing = useEffectEvent(() => {
+    setDismissing(false);
+    onClose();
+  });
+  useEffect(() => {
+    if (!isDismissing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => finishClosing(), DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isDismissing]);
 
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled
       animated={!isMotionReduced}
-      onClose={() => onClose()}
+      onBeforeShow={() => setDismissing(false)}
+      onClose={() => setDismissing(true)}
+      backdropProps={{ role: 'button', 'aria-label': t('actions.closeSheet') }}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.65}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
       ExtraOverlayComponent={<ToastHost edge="top" />}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: height * 0.84 }}>
-        <Column gap="lg" style={styles.content}>
+      <SheetContent>
+        <Column
+          gap="lg"
+          style={styles.content}
+          onAccessibilityEscape={() => hideSheet(sheet.current)}
+        >
           {title ? (
             <Text variant="title" role="heading">
               {title}
@@ -60,7 +117,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
           ) : null}
           {children}
         </Column>
-      </ScrollView>
+      </SheetContent>
     </ActionSheet>
   );
 }

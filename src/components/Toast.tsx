@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi, useStore } from 'zustand';
@@ -82,8 +82,9 @@ export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): Rea
   if (!toast) {
     return null;
   }
+  // The keyboard would cover a toast at the bottom.
   const position =
-    edge === 'top'
+    edge === 'top' || Keyboard.isVisible()
       ? { top: insets.top + spacing.md }
       : { bottom: insets.bottom + sizes.tabBar + spacing.xxl };
   const undo = () => {

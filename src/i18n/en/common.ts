@@ -11,6 +11,7 @@ export default {
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
+    closeSheet: 'Dismiss',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
