@@ -47,11 +47,11 @@ function drawVector(sizeDp: number, viewport: number, color: string): string {
 `;
 }
 
-function drawSvg(size: number, viewport: number, color: string): string {
+function drawSvg(size: number, viewport: number, color: string, backdrop = ''): string {
   const start = GRID_CENTER - viewport / 2;
   const frame = `width="${size}" height="${size}" viewBox="${start} ${start} ${viewport} ${viewport}"`;
   const logo = `<path fill="${color}" fill-rule="evenodd" d="${LOGO_PATH}"/>`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>${logo}</svg>\n`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>${backdrop}${logo}</svg>\n`;
 }
 
 /** The App Store rejects an icon with an alpha channel. */
@@ -108,4 +108,9 @@ async function writeIosAssets(): Promise<void> {
   }
 }
 
-void Promise.all([writeAndroidAssets(), writeIosAssets()]);
+function writePageIcon(): Promise<void> {
+  const tile = `<rect x="16" y="16" width="76" height="76" rx="18" fill="${dark.accent}"/>`;
+  return write('server/pages/static/pages/icon.svg', drawSvg(76, 76, dark.onAccent, tile));
+}
+
+void Promise.all([writeAndroidAssets(), writeIosAssets(), writePageIcon()]);
