@@ -41,7 +41,8 @@ class Review(models.Model):
         indexes = [
             models.Index(
                 fields=["catalog_book", "-created_at"], include=["rating"], name="review_by_book"
-            )
+            ),
+            models.Index(fields=["user", "-created_at"], name="review_by_user"),
         ]
 
     def __str__(self) -> str:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, QuerySet, Subquery
+from django.db.models.lookups import IsNull
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
@@ -76,8 +77,7 @@ class ReaderReviewsView(ListAPIView):
     def get_queryset(self) -> QuerySet[Review]:
         profile = find_profile(self.request, self.kwargs["user_id"])
         books = get_profile_books(get_user(self.request), profile, get_audience(self.request))
-        return Review.objects.filter(
-            user=profile.user_id,
-            catalog_book__in=books.values("catalog_book"),
-            catalog_book__is_listed=True,
-        ).select_related("catalog_book")
+        # Unlike IN or EXISTS, this looks up one copy per review and never scans the library.
+        copy_id = Subquery(books.filter(catalog_book=OuterRef("catalog_book")).values("id")[:1])
+        reviews = Review.objects.filter(user=profile.user_id, catalog_book__is_listed=True)
+        return reviews.filter(IsNull(copy_id, False)).select_related("catalog_book")
