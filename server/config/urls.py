@@ -1,9 +1,10 @@
 from django.contrib import admin
-from django.urls import include, path
+from django.urls import include, path, re_path
 
 from accounts import urls as accounts
 from catalog import urls as catalog
 from clubs import urls as clubs
+from core import error_views
 from core.views import HealthView
 from moderation import urls as moderation
 from polls import urls as polls
@@ -31,9 +32,13 @@ api_urlpatterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_urlpatterns)),
+    re_path(r"^api/", error_views.refuse_unknown_route),
     path("admin/", admin.site.urls),
     *accounts.page_urlpatterns,
     *clubs.page_urlpatterns,
     *polls.page_urlpatterns,
     *sharing.page_urlpatterns,
 ]
+
+handler400 = error_views.handle_bad_request
+handler500 = error_views.handle_server_error

@@ -23,6 +23,12 @@ class ApiError(exceptions.APIException):
         self.status_code = status_code
 
 
+def build_error_body(
+    code: Any, message: str, fields: dict[Any, Any] | None = None
+) -> dict[str, Any]:
+    return {"code": code, "message": message, "fields": fields or {}}
+
+
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     error = _convert_error(error)
     response = exception_handler(error, context)
@@ -30,13 +36,10 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         return response
     if isinstance(error, exceptions.ValidationError):
         codes = error.get_codes()
-        response.data = {
-            "code": "invalid",
-            "message": "The request has invalid fields.",
-            "fields": codes if isinstance(codes, dict) else {},
-        }
+        fields = codes if isinstance(codes, dict) else None
+        response.data = build_error_body("invalid", "The request has invalid fields.", fields)
     else:
-        response.data = {"code": error.get_codes(), "message": str(error.detail), "fields": {}}
+        response.data = build_error_body(error.get_codes(), str(error.detail))
     return response
 
 

@@ -10,3 +10,8 @@ MAX_IMAGE_PIXELS = 50_000_000
 MAX_RECORDING_MINUTES = 30
 MAX_PUSH_RECORD_COUNT = 500
 MAX_PUSH_BYTES = 2 * 1024 * 1024
+
+# The limits of a request body, which only the server declares.
+MAX_BODY_BYTES = MAX_PUSH_BYTES
+# Twice the size of the longest recording at the app's bit rate. No other upload is larger.
+MAX_RECORDING_BYTES = 30 * 1024 * 1024

@@ -8,11 +8,14 @@ from rest_framework import status
 from tinytag import TinyTag, TinyTagException
 
 from core.errors import ApiError
-from core.limits import MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS, MAX_RECORDING_MINUTES
+from core.limits import (
+    MAX_IMAGE_BYTES,
+    MAX_IMAGE_PIXELS,
+    MAX_RECORDING_BYTES,
+    MAX_RECORDING_MINUTES,
+)
 from uploads.models import Upload
 
-# Twice the size of the longest recording at the app's bit rate.
-MAX_RECORDING_BYTES = 30 * 1024 * 1024
 # A device stops recording shortly after its timer reaches the limit.
 RECORDING_TOLERANCE_SECONDS = 5
 
