@@ -1,5 +1,6 @@
 """Settings read from the environment. Every default is safe for production."""
 
+import warnings
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -92,6 +93,8 @@ USE_TZ = True
 
 STATIC_URL = "/static/"
 STATIC_ROOT = BASE_DIR / "staticfiles"
+# Under ASGI, Django buffers each file that WhiteNoise serves. The static files are small.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 MEDIA_ROOT = env.path("MEDIA_ROOT", default=BASE_DIR / "media")
 
 _email = env.email("EMAIL_URL")
