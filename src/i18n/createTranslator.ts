@@ -7,8 +7,8 @@ import { en } from './en';
 
 export type Translator = i18n;
 
-/** Each file of en/ is one namespace. */
-export function createTranslator(): Translator {
+/** Each file of en/ is one namespace. `locale` decides how `{{count, number}}` is written. */
+export function createTranslator(locale = 'en'): Translator {
   const translator = createInstance();
   void translator.init({
     lng: 'en',
@@ -16,7 +16,7 @@ export function createTranslator(): Translator {
     defaultNS: 'common',
     initAsync: false,
     // Strings are rendered as text, never as markup.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, defaultVariables: { locale } },
   });
   return translator;
 }

@@ -23,7 +23,7 @@ export function getRuntime(services: Services): Runtime {
   let runtime = runtimes.get(services);
   if (!runtime) {
     const { configuration, httpAdapter } = services;
-    const i18n = createTranslator();
+    const i18n = createTranslator(configuration.locale);
     runtime = {
       services,
       session: createSession(services),

@@ -30,7 +30,7 @@ export function RouletteWheel({ candidates }: { candidates: readonly Book[] }): 
       </Swipeable>
       <Column gap="xs" aria-live="polite" style={styles.result}>
         <Text variant="caption" color="accent" align="center">
-          {pickedBook ? t('picked') : t('count', { count, value: format.formatNumber(count) })}
+          {pickedBook ? t('picked') : t('count', { count })}
         </Text>
         <Text variant="title" role="heading" align="center" numberOfLines={3}>
           {pickedBook?.title ?? t(isSpinning ? 'spinning' : 'prompt')}

@@ -11,7 +11,6 @@ import { useToday } from '@/runtime/hooks';
 
 import { BarChart } from './BarChart';
 import { StatsCard } from './StatsCard';
-import { useCountText } from './useCountText';
 
 const MIN_YEAR_COUNT = 5;
 const MAX_YEAR_COUNT = 60;
@@ -58,7 +57,6 @@ export function FinishesCard({
   const { t } = useTranslation('stats');
   const format = useFormat();
   const today = useToday();
-  const getCountText = useCountText();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const bars =
     unit === 'month' ? listMonthBars(finishes, today, format) : listYearBars(finishes, today);
@@ -66,12 +64,12 @@ export function FinishesCard({
   const index = touchedIndex ?? values.lastIndexOf(Math.max(...values));
   const undatedCount = finishes.filter(({ date }) => date === null).length;
   const describeBar = ({ name, count }: Bar) =>
-    t('finishes.summary', { period: name, books: t('books', getCountText(count)) });
+    t('finishes.summary', { period: name, books: t('books', { count }) });
 
   return (
     <StatsCard
       title={t(unit === 'month' ? 'finishes.perMonth' : 'finishes.perYear')}
-      note={undatedCount > 0 && t('finishes.undated', getCountText(undatedCount))}
+      note={undatedCount > 0 && t('finishes.undated', { count: undatedCount })}
     >
       <Text variant="label" color="accent">
         {describeBar(bars[index]!)}

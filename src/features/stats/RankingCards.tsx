@@ -7,18 +7,16 @@ import { rankBooks } from '@/domain/stats/ranking';
 import { BookCover } from '@/features/common/BookCover';
 
 import { StatsCard } from './StatsCard';
-import { useCountText } from './useCountText';
 
 const TOP_COUNT = 5;
 
 export function TopGenresCard({ books }: { books: Book[] }): ReactNode {
   const { t } = useTranslation('stats');
-  const getCountText = useCountText();
   const { entries, unknownCount } = rankBooks(books, (book) => book.genre);
   return (
     <StatsCard
       title={t('genres.title')}
-      note={unknownCount > 0 && t('genres.unknown', getCountText(unknownCount))}
+      note={unknownCount > 0 && t('genres.unknown', { count: unknownCount })}
     >
       {entries.slice(0, TOP_COUNT).map((entry) => (
         <Column key={entry.name} gap="xs">
@@ -27,7 +25,7 @@ export function TopGenresCard({ books }: { books: Book[] }): ReactNode {
               {entry.name}
             </Text>
             <Text variant="small" color="textMuted">
-              {t('books', getCountText(entry.books.length))}
+              {t('books', { count: entry.books.length })}
             </Text>
           </Row>
           <ProgressBar
@@ -42,12 +40,11 @@ export function TopGenresCard({ books }: { books: Book[] }): ReactNode {
 
 export function TopAuthorsCard({ books }: { books: Book[] }): ReactNode {
   const { t } = useTranslation('stats');
-  const getCountText = useCountText();
   const { entries, unknownCount } = rankBooks(books, (book) => book.authors[0] ?? null);
   return (
     <StatsCard
       title={t('authors.title')}
-      note={unknownCount > 0 && t('authors.unknown', getCountText(unknownCount))}
+      note={unknownCount > 0 && t('authors.unknown', { count: unknownCount })}
     >
       {entries.slice(0, TOP_COUNT).map((entry) => (
         <Row key={entry.name} gap="md">
@@ -57,7 +54,7 @@ export function TopAuthorsCard({ books }: { books: Book[] }): ReactNode {
               {entry.name}
             </Text>
             <Text variant="small" color="textMuted">
-              {t('books', getCountText(entry.books.length))}
+              {t('books', { count: entry.books.length })}
             </Text>
           </Column>
         </Row>

@@ -5,8 +5,6 @@ import { Row, StatTile, Text } from '@/components';
 import type { Finish, PeriodSummary } from '@/domain/stats/summary';
 import { useFormat } from '@/i18n/format';
 
-import { useCountText } from './useCountText';
-
 export function PeriodTiles({
   summary,
   dayCount,
@@ -31,7 +29,6 @@ export function PeriodTiles({
 export function AllTimeTiles({ finishes }: { finishes: Finish[] }): ReactNode {
   const { t } = useTranslation('stats');
   const { formatNumber } = useFormat();
-  const getCountText = useCountText();
   const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
   const pageCounts = finishes.flatMap(({ book }) => book.pageCount ?? []);
   const ratings = [...new Set(finishes.map(({ book }) => book))].flatMap(
@@ -58,7 +55,7 @@ export function AllTimeTiles({ finishes }: { finishes: Finish[] }): ReactNode {
       </Row>
       {unknownCount > 0 && (
         <Text variant="small" color="textMuted">
-          {t('finishes.unknownLength', getCountText(unknownCount))}
+          {t('finishes.unknownLength', { count: unknownCount })}
         </Text>
       )}
     </>

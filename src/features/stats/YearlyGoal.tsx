@@ -22,8 +22,6 @@ import { useSheet } from '@/features/common/useSheet';
 import { useFormat } from '@/i18n/format';
 import { useLibrary, useToday } from '@/runtime/hooks';
 
-import { useCountText } from './useCountText';
-
 function GoalForm({ goal, onDone }: { goal: number | null; onDone(): void }): ReactNode {
   const { t } = useTranslation(['stats', 'common']);
   const format = useFormat();
@@ -64,13 +62,12 @@ function GoalForm({ goal, onDone }: { goal: number | null; onDone(): void }): Re
 export function YearlyGoal({ finishes }: { finishes: Finish[] }): ReactNode {
   const { t } = useTranslation('stats');
   const format = useFormat();
-  const getCountText = useCountText();
   const sheet = useSheet();
   const goal = useLibrary((data) => data.profile.yearlyGoal);
   const year = useToday().slice(0, 4);
   const finishedCount = countFinishesBy(finishes, 4).get(year) ?? 0;
   const title = t('goal.title', { year });
-  const formatBooks = (count: number) => t('books', getCountText(count));
+  const formatBooks = (count: number) => t('books', { count });
 
   return (
     <>

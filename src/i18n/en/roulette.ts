@@ -1,7 +1,7 @@
 export default {
   title: 'Book roulette',
-  count_one: '{{value}} book in the draw',
-  count_other: '{{value}} books in the draw',
+  count_one: '{{count, number}} book in the draw',
+  count_other: '{{count, number}} books in the draw',
   prompt: 'What’s next?',
   hint: 'Tap or flick the covers to spin.',
   spinning: 'Shuffling your shelf…',
