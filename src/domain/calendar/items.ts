@@ -20,7 +20,6 @@ export function getClubDay(clubDate: ClubDate): CalendarDate {
   return clubDate.kind === 'event' ? getLocalDate(new Date(clubDate.startsAt)) : clubDate.date;
 }
 
-/** One milestone per book and date: where a replan left several, the newest. */
 export function listMilestoneItems(
   { books, plans }: Pick<LibraryData, 'books' | 'plans'>,
   today: CalendarDate,
@@ -30,9 +29,12 @@ export function listMilestoneItems(
     if (!book) {
       return [];
     }
-    return listMilestones(book, plan, today)
-      .filter(({ date }, index, all) => date !== all[index + 1]?.date)
-      .map((milestone) => ({ kind: 'milestone' as const, date: milestone.date, book, milestone }));
+    return listMilestones(book, plan, today).map((milestone) => ({
+      kind: 'milestone' as const,
+      date: milestone.date,
+      book,
+      milestone,
+    }));
   });
 }
 

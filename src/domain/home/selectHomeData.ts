@@ -2,7 +2,7 @@ import { getClubDay, listMilestoneItems, type MilestoneItem } from '../calendar/
 import { getDueAmount, sumMilestones, type Total } from '../calendar/totals';
 import { addDays } from '../dates';
 import { sortBooks } from '../library/sort';
-import { convertLogValue, listEffectiveLogs } from '../progress/logs';
+import { convertToBookUnit, listCurrentLogs } from '../progress/logs';
 import type { Book, CalendarDate, ClubDate, LibraryData } from '../records';
 import { computeCurrentStreak } from '../stats/streak';
 import { compareText } from '../text';
@@ -30,25 +30,28 @@ export interface HomeData {
   streak: number;
 }
 
-/** The net progress since yesterday, in the unit of the milestone. */
-function getAmountRead({ book, milestone, date }: MilestoneItem, data: HomeInput): number {
-  const logs = listEffectiveLogs(data.logsByBookId.get(book.id) ?? []).filter(
-    (log) => log.readIndex === book.readIndex,
-  );
+/** The net progress since yesterday up to `maxValue`, in the unit of the milestone. */
+function getAmountRead(item: MilestoneItem, data: HomeInput, maxValue: number): number {
+  const { book, milestone, date } = item;
+  const logs = listCurrentLogs(book, data.logsByBookId.get(book.id) ?? []);
   const opening = logs.filter((log) => log.date < date || log.kind === 'baseline').at(-1);
   const [before = 0, after = 0] = [opening, logs.at(-1)].map(
-    (log) => log && convertLogValue(log, milestone),
+    (log) => log && convertToBookUnit(log, book, milestone),
   );
-  return Math.max(0, after - before);
+  return Math.max(0, Math.min(after, maxValue) - before);
 }
 
 function summarizeMilestones(items: MilestoneItem[], data: HomeInput): DaySummary {
   const remaining = sumMilestones(items, (item) => getDueAmount(item, item.date));
-  const read = sumMilestones(items, (item) => getAmountRead(item, data));
   const doneCount = items.filter(({ milestone }) => milestone.state === 'done').length;
   if (doneCount === items.length) {
+    const read = sumMilestones(items, (item) => getAmountRead(item, data, Infinity));
     return { state: 'done', remaining, read, fraction: 1 };
   }
+  // Reading past one book's target does not bring the day's goal any closer.
+  const read = sumMilestones(items, (item) =>
+    getAmountRead(item, data, item.milestone.targetValue),
+  );
   const fraction =
     remaining && read ? read.amount / (read.amount + remaining.amount) : doneCount / items.length;
   return { state: 'due', remaining, read, fraction };

@@ -1,5 +1,5 @@
 import { addDays, listDates } from '../dates';
-import { convertLogValue, listCurrentLogs } from '../progress/logs';
+import { convertToBookUnit, listCurrentLogs } from '../progress/logs';
 import type { CalendarDate } from '../records';
 import { findReadingDay, getFirstDay, isDateExcluded, NO_EXCLUSIONS } from './readingDays';
 import type { BookRecords } from './replan';
@@ -32,7 +32,7 @@ export function forecastFinish(records: BookRecords, today: CalendarDate): Forec
   const priorLog = logs
     .filter(({ kind, date }) => kind === 'baseline' || date < windowStart)
     .at(-1);
-  const amount = current - (priorLog ? convertLogValue(priorLog, book.progress) : 0);
+  const amount = current - (priorLog ? convertToBookUnit(priorLog, book) : 0);
   if (amount <= 0 || current >= total) {
     return null;
   }

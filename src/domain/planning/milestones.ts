@@ -13,6 +13,7 @@ export interface MilestoneEntry extends MilestoneRange {
   state: MilestoneState;
 }
 
+/** The schedule of a paused or finished book asks for nothing, so it misses no milestone. */
 function listScheduledMilestones(
   book: Book,
   plan: Plan | undefined,
@@ -22,7 +23,7 @@ function listScheduledMilestones(
   if (!schedule) {
     return [];
   }
-  return listMilestoneRanges(schedule).map((range) => ({
+  const milestones = listMilestoneRanges(schedule).map((range): MilestoneEntry => ({
     ...range,
     unit: schedule.unit,
     total: schedule.total,
@@ -30,12 +31,14 @@ function listScheduledMilestones(
     state:
       book.progress.current >= range.targetValue ? 'done' : range.date < today ? 'missed' : 'due',
   }));
+  return getActiveSchedule(book, plan)
+    ? milestones
+    : milestones
+        .filter(({ date, state }) => state === 'done' && date <= (book.finishedAt ?? today))
+        .map((entry) => ({ ...entry, isArchived: true }));
 }
 
-/**
- * Lists archived and active milestones by date. A date can have several. The schedule of a paused
- * or finished book contributes only the milestones that it has passed and done, as archived ones.
- */
+/** Lists archived and active milestones by date. Where replans left several, the newest counts. */
 export function listMilestones(
   book: Book,
   plan: Plan | undefined,
@@ -47,13 +50,9 @@ export function listMilestones(
       return { date, startValue, targetValue, unit, total, isArchived: true, state };
     },
   );
-  let scheduled = listScheduledMilestones(book, plan, today);
-  if (!getActiveSchedule(book, plan)) {
-    scheduled = scheduled
-      .filter(({ date, state }) => state === 'done' && date <= (book.finishedAt ?? today))
-      .map((entry) => ({ ...entry, isArchived: true }));
-  }
-  return [...archived, ...scheduled].sort((left, right) => compareText(left.date, right.date));
+  return [...archived, ...listScheduledMilestones(book, plan, today)]
+    .sort((left, right) => compareText(left.date, right.date))
+    .filter(({ date }, index, all) => date !== all[index + 1]?.date);
 }
 
 /** The archived milestones of the current read that precede its schedule. */

@@ -3,7 +3,7 @@ import { getLastLogDate } from '../progress/logs';
 import type { Book, CalendarDate, LibraryData, Plan, ProgressLog, Schedule } from '../records';
 import { compareText } from '../text';
 import { archiveSchedule } from './milestones';
-import { findReadingDay, getFirstDay } from './readingDays';
+import { findReadingDay, getFirstDay, isDateExcluded, listReadingDays } from './readingDays';
 import {
   computeSchedule,
   countReadingDays,
@@ -93,6 +93,14 @@ export interface ReplanOption {
   schedule: ScheduleDraft;
 }
 
+/** Whether an excluded weekday costs `schedule` a reading day from `startDate` on. */
+function hasWeekdayOff(schedule: Schedule, startDate: CalendarDate): boolean {
+  const everyWeekday = { ...schedule, excludedWeekdays: [] };
+  return listReadingDays(startDate, schedule.endDate, everyWeekday).some((date) =>
+    isDateExcluded(schedule, date),
+  );
+}
+
 /** Lists the strategies that are possible for a book, paused or not. */
 export function listReplanOptions(records: BookRecords, today: CalendarDate): ReplanOption[] {
   const previous = getSchedule(records.book, records.plan);
@@ -101,7 +109,7 @@ export function listReplanOptions(records: BookRecords, today: CalendarDate): Re
   }
   const input = getReplanInput(records, previous, today);
   const strategies: ReplanStrategy[] = ['keepDate', 'keepPace'];
-  if (previous.excludedWeekdays.length > 0) {
+  if (hasWeekdayOff(previous, input.startDate)) {
     strategies.push('addWeekdays');
   }
   return strategies.flatMap((strategy) => {

@@ -1,5 +1,5 @@
 import { addDays } from '../dates';
-import { convertLogValue, listCurrentLogs } from '../progress/logs';
+import { convertToBookUnit, listCurrentLogs } from '../progress/logs';
 import type { CalendarDate } from '../records';
 import { listPrecedingMilestones } from './milestones';
 import type { BookRecords } from './replan';
@@ -27,7 +27,7 @@ export function listPlannedLines({ book, plan }: BookRecords): SeriesPoint[][] {
     book,
     plan,
   )) {
-    const convert = (value: number) => convertLogValue({ value, unit, total }, book.progress);
+    const convert = (value: number) => convertToBookUnit({ value, unit, total }, book);
     rangesByDate.set(date, {
       date,
       startValue: convert(startValue),
@@ -59,7 +59,7 @@ export function listActualPoints(
   const valuesByDate = new Map<CalendarDate, number>();
   let startValue = 0;
   for (const log of listCurrentLogs(book, logs)) {
-    const value = convertLogValue(log, book.progress);
+    const value = convertToBookUnit(log, book);
     if (log.kind === 'baseline') {
       startValue = value;
     } else {

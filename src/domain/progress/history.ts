@@ -1,5 +1,5 @@
 import type { Book, PastRead, ProgressLog } from '../records';
-import { convertLogValue, listEffectiveLogs } from './logs';
+import { convertToBookUnit, listEffectiveLogs } from './logs';
 
 export interface HistoryEntry {
   log: ProgressLog;
@@ -22,7 +22,7 @@ export function listReads(book: Book, logs: readonly ProgressLog[]): ReadHistory
       .filter((log) => log.readIndex === readIndex)
       .map((log, index, logsOfRead) => {
         const previous = logsOfRead[index - 1];
-        return { log, amount: log.value - (previous ? convertLogValue(previous, log) : 0) };
+        return { log, amount: log.value - (previous ? convertToBookUnit(previous, book, log) : 0) };
       });
     const { startedAt = null, finishedAt = null, isAbandoned = false } = read ?? {};
     return { readIndex, startedAt, finishedAt, isAbandoned, entries: entries.reverse() };

@@ -114,14 +114,31 @@ export function logProgress(bookId: string, input: LogInput): BuildChanges {
   };
 }
 
-/** Raises `current` to `targetValue`, capped at the total. It never lowers `current`. */
-export function logMilestone(bookId: string, targetValue: number): BuildChanges {
+/** Whether a log dated `date` would leave `current` as it is, because a later one exists. */
+export function hasLaterReading(
+  { book, logs }: Pick<BookRecords, 'book' | 'logs'>,
+  date: CalendarDate,
+): boolean {
+  return listCurrentLogs(book, logs).some((log) => log.kind === 'reading' && log.date > date);
+}
+
+/**
+ * Raises `current` to `targetValue`, capped at the total. It never lowers `current`. The log is
+ * dated `readDate`, or today when that is absent or a later log would supersede it.
+ */
+export function logMilestone(
+  bookId: string,
+  targetValue: number,
+  readDate?: CalendarDate,
+): BuildChanges {
   return (data, context) => {
-    const progress = data.books.get(bookId)?.progress;
-    const value = Math.min(targetValue, progress?.total ?? 0);
-    return progress && value > progress.current
-      ? logProgress(bookId, { value })(data, context)
-      : [];
+    const records = getBookRecords(data, bookId);
+    const value = Math.min(targetValue, records?.book.progress.total ?? 0);
+    if (!records || value <= records.book.progress.current) {
+      return [];
+    }
+    const date = readDate && !hasLaterReading(records, readDate) ? readDate : context.today;
+    return buildLogChanges(records, { value, date }, context);
   };
 }
 
@@ -143,7 +160,11 @@ export function correctLog(
       return [];
     }
     const replacesLogId = findLatestVersion(log, records.logs).id;
-    return appendLogs(records, [{ ...log, id: context.createId(), value, date, replacesLogId }]);
+    const correction = { ...log, id: context.createId(), value, date, replacesLogId };
+    const { book, logs } = records;
+    const movesStart =
+      log.readIndex === book.readIndex && book.startedAt !== null && date < log.date;
+    return appendLogs({ book: movesStart ? startReading(book, date) : book, logs }, [correction]);
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Book, CalendarDate, Progress, ProgressLog } from '../records';
+import type { Book, CalendarDate, Progress, ProgressLog, ProgressUnit } from '../records';
 import { compareText } from '../text';
 
 function compareLogs(left: ProgressLog, right: ProgressLog): number {
@@ -19,9 +19,11 @@ export function listEffectiveLogs(logs: readonly ProgressLog[]): ProgressLog[] {
     .sort(compareLogs);
 }
 
+type Position = Pick<ProgressLog, 'value' | 'unit' | 'total'>;
+
 /** Converts the value of a log to the unit of `progress`, rounding down. */
 export function convertLogValue(
-  log: Pick<ProgressLog, 'value' | 'unit' | 'total'>,
+  log: Position,
   { unit, total }: Pick<Progress, 'unit' | 'total'>,
 ): number {
   if (log.unit === unit) {
@@ -30,14 +32,39 @@ export function convertLogValue(
   return total === null ? 0 : Math.floor((log.value * total) / log.total);
 }
 
-/** Derives `current` from the logs of the current read. A read without logs keeps its value. */
+/** The edition's page or chapter count. Null when it is unknown, and for percent. */
+export function getEditionTotal(book: Book, unit: ProgressUnit): number | null {
+  return { pages: book.pageCount, chapters: book.chapterCount, percent: null }[unit];
+}
+
+/** Converts a log by the book's present length, which may have been edited since the log. */
+export function convertToBookUnit(
+  log: Position,
+  book: Book,
+  scale: Pick<Progress, 'unit' | 'total'> = book.progress,
+): number {
+  const total = getEditionTotal(book, log.unit) ?? log.total;
+  return convertLogValue({ value: Math.min(log.value, total), unit: log.unit, total }, scale);
+}
+
+/** Derives `current` from the logs of the current read. A book without logs keeps its value. */
 export function computeCurrent(book: Book, logs: readonly ProgressLog[]): number {
-  const logsOfRead = logs.filter((log) => log.readIndex === book.readIndex);
-  if (logsOfRead.length === 0) {
-    return book.progress.current;
+  const latest = listCurrentLogs(book, logs).at(-1);
+  if (latest) {
+    return convertToBookUnit(latest, book);
   }
-  const latest = listEffectiveLogs(logsOfRead).at(-1);
-  return latest ? convertLogValue(latest, book.progress) : 0;
+  return logs.length === 0 ? book.progress.current : 0;
+}
+
+/**
+ * Derives the progress of a book that was merged field by field. A log on one device writes
+ * `progress`, and so can carry an outdated `total` past an edit of the length on another.
+ */
+export function reconcileProgress(book: Book, logs: readonly ProgressLog[]): Progress {
+  const { unit } = book.progress;
+  const total = getEditionTotal(book, unit) ?? book.progress.total;
+  const current = Math.min(book.progress.current, total ?? Infinity);
+  return applyLogs({ ...book, progress: { unit, total, current } }, logs).progress;
 }
 
 /** The latest reading date among the effective logs of one book. */
@@ -51,7 +78,7 @@ export function listCurrentLogs(book: Book, logs: readonly ProgressLog[]): Progr
   return listEffectiveLogs(logs).filter((log) => log.readIndex === book.readIndex);
 }
 
-/** Whether the current read has a log, voided or not. Without one, `current` is not derived. */
+/** Whether the current read has a log, voided or not. */
 export function hasAnyLog(book: Book, logs: readonly ProgressLog[]): boolean {
   return logs.some((log) => log.readIndex === book.readIndex);
 }

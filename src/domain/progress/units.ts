@@ -1,5 +1,5 @@
 import type { Book, ProgressLog, ProgressUnit } from '../records';
-import { applyLogs, convertLogValue } from './logs';
+import { applyLogs, convertLogValue, getEditionTotal } from './logs';
 
 export const UNITS: readonly ProgressUnit[] = ['pages', 'chapters', 'percent'];
 export const PERCENT_TOTAL = 100;
@@ -15,7 +15,7 @@ export function getKnownTotal(book: Book, unit: ProgressUnit): number | null {
   if (unit === 'percent') {
     return PERCENT_TOTAL;
   }
-  const editionTotal = unit === 'pages' ? book.pageCount : book.chapterCount;
+  const editionTotal = getEditionTotal(book, unit);
   return unit === book.progress.unit ? (book.progress.total ?? editionTotal) : editionTotal;
 }
 

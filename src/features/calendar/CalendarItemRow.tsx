@@ -32,7 +32,7 @@ function ItemAlertButton({ item, title }: { item: CalendarItem; title: string })
   ) : null;
 }
 
-/** A milestone that is due today or was missed can be logged; a later one has an alert. */
+/** A milestone that is due today or was missed is logged on its own date; a later one has an alert. */
 function MilestoneAction({ item }: { item: MilestoneItem }): ReactNode {
   const { t } = useTranslation('calendar');
   const format = useFormat();
@@ -52,7 +52,7 @@ function MilestoneAction({ item }: { item: MilestoneItem }): ReactNode {
       icon={Check}
       variant={state === 'due' ? 'primary' : 'tonal'}
       label={t('logMilestone', { position, title: item.book.title })}
-      onPress={() => logMilestone(item.book.id, targetValue)}
+      onPress={() => logMilestone(item.book.id, targetValue, item.date)}
     />
   );
 }
@@ -60,6 +60,7 @@ function MilestoneAction({ item }: { item: MilestoneItem }): ReactNode {
 /** With `isDateShown` the description starts with the item's date. */
 export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boolean }): ReactNode {
   const { item, isDateShown } = props;
+  const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
@@ -81,7 +82,16 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
     );
   }
   if (item.kind === 'milestone' && item.milestone.state === 'due') {
-    parts.push(format.formatAmount(getDueAmount(item, today), item.milestone.unit));
+    const amount = format.formatAmount(getDueAmount(item, today), item.milestone.unit);
+    // "Read to 16% · 8%" would not say which figure is which.
+    parts.push(item.milestone.unit === 'percent' ? t('toGo', { amount }) : amount);
+  }
+  if (
+    item.kind === 'milestone' &&
+    item.milestone.state === 'missed' &&
+    !item.milestone.isArchived
+  ) {
+    parts.push(t('markers.missed'));
   }
   return (
     <BookRow

@@ -55,11 +55,14 @@ function useSummaryText({ summary, milestones }: HomeData): { title: string; mes
       };
     }
     case 'done': {
-      const amount =
-        summary.read?.amount && format.formatAmount(summary.read.amount, summary.read.unit);
+      const { read } = summary;
+      if (!read) {
+        return { title: t('done.title'), message: t('done.milestones') };
+      }
+      const amount = format.formatAmount(read.amount, read.unit);
       return {
         title: t('done.title'),
-        message: amount ? t('done.message', { amount }) : t('done.ahead'),
+        message: read.amount > 0 ? t('done.message', { amount }) : t('done.ahead'),
       };
     }
     case 'restDay':

@@ -16,7 +16,7 @@ import {
 } from '@/components';
 import type { BuildChanges } from '@/domain/changes';
 import { getPlanStatus } from '@/domain/planning/status';
-import { correctLog, logProgress } from '@/domain/progress/logProgress';
+import { correctLog, hasLaterReading, logProgress } from '@/domain/progress/logProgress';
 import { listCurrentLogs } from '@/domain/progress/logs';
 import type { Book, ProgressUnit } from '@/domain/records';
 import { DateRow } from '@/features/common/PickerRow';
@@ -62,7 +62,7 @@ export function LogForm({ book, onSaved }: { book: Book; onSaved(): void }): Rea
   const input = schema.safeParse(values).data;
 
   const lastLog = listCurrentLogs(book, logs).at(-1);
-  const isSuperseded = lastLog?.kind === 'reading' && (values.date ?? today) < lastLog.date;
+  const isSuperseded = values.date !== null && hasLaterReading({ book, logs }, values.date);
   const isLower = input && input.value < current && !isSuperseded;
   const todayTarget = getPlanStatus(book, plan, today)?.todayMilestone?.targetValue ?? 0;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components';
 import { isAwaitingFinish } from '@/domain/progress/changeStatus';
 import { logMilestone } from '@/domain/progress/logProgress';
+import type { CalendarDate } from '@/domain/records';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useLibrary } from '@/runtime/hooks';
 
@@ -15,7 +16,7 @@ export interface ProgressActions {
   openLogSheet(bookId: string): void;
   openFinishPrompt(bookId: string): void;
   /** Raises `current` to `targetValue`, with an undo toast and the finish prompt. */
-  logMilestone(bookId: string, targetValue: number): Promise<void>;
+  logMilestone(bookId: string, targetValue: number, readDate?: CalendarDate): Promise<void>;
 }
 
 const ProgressContext = createContext<ProgressActions | null>(null);
@@ -48,13 +49,13 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactNo
     () => ({
       openLogSheet: (bookId) => setSheet({ kind: 'log', bookId, isDone: false }),
       openFinishPrompt: (bookId) => setSheet({ kind: 'finish', bookId, isDone: false }),
-      async logMilestone(bookId, targetValue) {
+      async logMilestone(bookId, targetValue, readDate) {
         const progress = store.getState().books.get(bookId)?.progress;
         if (!progress || progress.current >= targetValue) {
           return;
         }
         const position = format.formatPosition(targetValue, progress.unit);
-        await commit(logMilestone(bookId, targetValue), t('log.saved', { position }));
+        await commit(logMilestone(bookId, targetValue, readDate), t('log.saved', { position }));
         const updatedBook = store.getState().books.get(bookId);
         if (updatedBook && isAwaitingFinish(updatedBook)) {
           setSheet({ kind: 'finish', bookId, isDone: false });

@@ -12,7 +12,7 @@ import { useUndoableCommit } from './useUndoableCommit';
 interface StatusActions {
   setStatus(status: DisplayStatus): Promise<boolean>;
   startNewRead(): Promise<boolean>;
-  /** Resumes at once, or calls `openReplanSheet` when the plan has fallen behind meanwhile. */
+  /** Resumes at once, or calls `openReplanSheet` when the plan no longer fits the book. */
   resumeBook(openReplanSheet: () => void): unknown;
 }
 
@@ -30,7 +30,9 @@ export function useStatusActions(book: Book): StatusActions {
     startNewRead: () => commit(readAgain(book.id), t('status.restarted')),
     resumeBook(openReplanSheet) {
       const status = getPlanStatus({ ...book, isPaused: false }, plan, today);
-      return status?.behindAmount ? openReplanSheet() : setStatus('reading');
+      const hasLengthChanged =
+        plan?.schedule?.unit === book.progress.unit && plan.schedule.total !== book.progress.total;
+      return status?.behindAmount || hasLengthChanged ? openReplanSheet() : setStatus('reading');
     },
   };
 }

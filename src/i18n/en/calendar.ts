@@ -9,6 +9,7 @@ export default {
     club: 'Club',
   },
   readTo: 'Read to {{position}}',
+  toGo: '{{amount}} to go',
   logMilestone: 'Log {{position}} in {{title}}',
   bookDates: {
     started: 'Started reading',

@@ -13,6 +13,7 @@ export default {
   done: {
     title: 'All done for today',
     message: 'You read {{amount}}. Anything more is a bonus.',
+    milestones: 'Every milestone is met. Anything more is a bonus.',
     ahead: 'You’re already there. Anything more is a bonus.',
   },
   restDay: { title: 'Rest day', message: 'Nothing is due today. Enjoy the break.' },

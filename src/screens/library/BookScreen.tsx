@@ -23,10 +23,10 @@ export type BookTab = (typeof TABS)[number];
 /** The scroll offset at which the hero's title has left the screen. */
 const TITLE_OFFSET = 130;
 
-export function BookScreen({ route }: ScreenProps<'Book'>): ReactNode {
+function BookDetail({ params }: Pick<ScreenProps<'Book'>['route'], 'params'>): ReactNode {
   const { t } = useTranslation('book');
-  const book = useBook(route.params.bookId);
-  const [tab, setTab] = useState(TABS.find((name) => name === route.params.tab) ?? 'plan');
+  const book = useBook(params.bookId);
+  const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? 'plan');
   const [isScrolled, setScrolled] = useState(false);
   const statusSheet = useSheet();
   const shareSheet = useSheet();
@@ -65,4 +65,9 @@ export function BookScreen({ route }: ScreenProps<'Book'>): ReactNode {
       <ShareBookSheet {...shareSheet.control} book={book} />
     </Screen>
   );
+}
+
+export function BookScreen({ route: { params } }: ScreenProps<'Book'>): ReactNode {
+  // A link or an alert reuses the open screen, whose tab, scroll offset and sheets must not persist.
+  return <BookDetail key={`${params.bookId}-${params.tab}`} params={params} />;
 }

@@ -23,6 +23,14 @@ async function addField(name: string, value: string) {
   await press('Save');
 }
 
+test('a link opens its tab while the book is already shown', async () => {
+  const { getBook, openLink } = await openDetails();
+
+  await openLink(`books/${getBook().id}?tab=plan`);
+
+  expect(await screen.findByText('When would you like to finish?')).toBeOnTheScreen();
+});
+
 test('a custom field can be added', async () => {
   const { getBook } = await openDetails();
 

@@ -41,6 +41,25 @@ test('a missed milestone can be logged from its day', async () => {
   expect(getBook().progress.current).toBe(60);
 });
 
+test('a missed milestone says so', async () => {
+  await openCalendar();
+
+  await press(/^Sunday,? 10 January/);
+
+  expect(await screen.findByText('Read to page 60 · Missed')).toBeOnTheScreen();
+});
+
+test('a missed milestone is logged on its own date', async () => {
+  const { getBook, getData } = await openCalendar();
+  await press(/^Sunday,? 10 January/);
+
+  await press('Log page 60 in Middlemarch');
+
+  expect(getData().logsByBookId.get(getBook().id)).toContainEqual(
+    expect.objectContaining({ value: 60, date: getDay(-1) }),
+  );
+});
+
 test('excluding a day removes its milestone', async () => {
   const { listDates } = await openCalendar();
   await press(/^Wednesday,? 13 January/);

@@ -42,6 +42,40 @@ test('units that cannot be added are counted as milestones', async () => {
   expect(await screen.findByText('2 milestones to go')).toBeOnTheScreen();
 });
 
+test('reading past one book’s target does not count towards another’s', async () => {
+  const ahead = addPlan(
+    buildHistory(
+      [
+        [-1, 30],
+        [0, 200],
+      ],
+      { title: 'Emma' },
+    ),
+    -1,
+    8,
+  );
+
+  await openHome(buildPlanned(), ahead);
+
+  expect(await screen.findByText('30 of 60 read today across 2 books')).toBeOnTheScreen();
+});
+
+test('a completed day whose units cannot be added is not called read in advance', async () => {
+  const inChapters = addPlan(buildHistory([[0, 1]], { pageCount: null, chapterCount: 10 }), 0, 9);
+
+  await openHome(addPlan(buildHistory([[0, 30]]), 0, 9), inChapters);
+
+  expect(await screen.findByText(/^Every milestone is met/)).toBeOnTheScreen();
+});
+
+test('a percent milestone tells its target from its amount', async () => {
+  const progress = { unit: 'percent', total: 100, current: 0 } as const;
+
+  await openHome(addPlan(buildHistory([[-1, 10]], { progress }), -1, 8));
+
+  expect(await screen.findByText('Read to 20% · 10% to go')).toBeOnTheScreen();
+});
+
 test('one tap logs the milestone and completes the day', async () => {
   await openHome(buildPlanned());
 

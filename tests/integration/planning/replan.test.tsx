@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { WEEKEND } from '@/domain/planning/readingDays';
+import { replanBooks } from '@/domain/planning/replan';
 import { changeStatus } from '@/domain/progress/changeStatus';
+import { changeUnit } from '@/domain/progress/changeUnit';
 
 import { TODAY } from '../../support/records';
 import { press } from '../../support/renderApp';
@@ -74,6 +76,23 @@ test('resuming a plan that is on track leaves it as it was', async () => {
     book: { isPaused: false },
     plan: library.getRecords(bookId).plan,
   });
+});
+
+test('resuming a book whose length changed during the pause offers a replan', async () => {
+  const { library, bookId, open } = createLapsedScenario('2027-01-13');
+  library.commit(changeStatus(bookId, 'paused'));
+  library.commit(changeUnit(bookId, { unit: 'pages', total: 600 }));
+  await open();
+  await press('Resume reading');
+  expect(await screen.findByRole('button', { name: 'Resume and replan' })).toBeOnTheScreen();
+});
+
+test('a milestone that was done today still counts after a replan', async () => {
+  const { library, bookId, open } = createLapsedScenario('2027-01-13');
+  library.logProgress(bookId, 100);
+  library.commit(replanBooks([bookId], 'keepDate'));
+  await open();
+  expect(await screen.findByText(/^Today’s reading is done/)).toBeOnTheScreen();
 });
 
 test('a break moves the reading to the days after it', async () => {

@@ -1,4 +1,4 @@
-import { listCurrentLogs } from '@/domain/progress/logs';
+import { listCurrentLogs, reconcileProgress } from '@/domain/progress/logs';
 import { changeStatus, readAgain } from '@/domain/progress/changeStatus';
 import { changeUnit } from '@/domain/progress/changeUnit';
 import { listReads } from '@/domain/progress/history';
@@ -78,7 +78,26 @@ test('logMilestone never lowers current', () => {
   expect(getCurrent()).toBe(50);
 });
 
+describe('a milestone that is logged for an earlier day', () => {
+  test('is dated on that day', () => {
+    library.commit(logMilestone(bookId, 38, YESTERDAY));
+    expect(getLogs()).toMatchObject([{ value: 38, date: YESTERDAY }]);
+  });
+
+  test('still raises current when a later log exists', () => {
+    library.logProgress(bookId, 20);
+    library.commit(logMilestone(bookId, 38, YESTERDAY));
+    expect(getCurrent()).toBe(38);
+  });
+});
+
 describe('a correction', () => {
+  test('to a day before the start date moves the start date', () => {
+    library.logProgress(bookId, 25);
+    library.commit(correctLog(getLogs()[0]!, { value: 25, date: YESTERDAY }));
+    expect(getBook().startedAt).toBe(YESTERDAY);
+  });
+
   test('voids the wrong log without deleting it', () => {
     library.logProgress(bookId, 250);
     library.commit(correctLog(getLogs()[0]!, { value: 25, date: TODAY }));
@@ -183,6 +202,30 @@ describe('a unit change', () => {
   test('to percent forces a total of 100', () => {
     library.commit(changeUnit(bookId, { unit: 'percent', total: 250 }));
     expect(getBook().progress).toEqual({ unit: 'percent', total: 100, current: 36 });
+  });
+});
+
+test('a unit change converts by the present length, not by the one that was logged', () => {
+  library.logProgress(bookId, 150);
+  library.commit(changeUnit(bookId, { unit: 'pages', total: 600 }));
+  library.commit(changeUnit(bookId, { unit: 'percent', total: 100 }));
+  expect(getCurrent()).toBe(25);
+});
+
+describe('progress that another device wrote', () => {
+  test('takes its total from the edited page count', () => {
+    library.logProgress(bookId, 150);
+    const merged = { ...getBook(), pageCount: 450 };
+    expect(reconcileProgress(merged, getLogs())).toEqual({
+      unit: 'pages',
+      total: 450,
+      current: 150,
+    });
+  });
+
+  test('does not carry over into a new read', () => {
+    library.logProgress(bookId, 150);
+    expect(reconcileProgress({ ...getBook(), readIndex: 1 }, getLogs()).current).toBe(0);
   });
 });
 

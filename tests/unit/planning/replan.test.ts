@@ -5,7 +5,7 @@ import { listMilestones } from '@/domain/planning/milestones';
 import { WEEKEND } from '@/domain/planning/readingDays';
 import { listReplanOptions, removePlan, replanBooks } from '@/domain/planning/replan';
 import { getActiveSchedule, getPlanStatus } from '@/domain/planning/status';
-import { changeStatus } from '@/domain/progress/changeStatus';
+import { changeStatus, readAgain } from '@/domain/progress/changeStatus';
 import { withUndo } from '@/domain/progress/undo';
 
 import { LibrarySimulator } from '../../../dev/LibrarySimulator';
@@ -131,6 +131,40 @@ test('a done milestone in the future is archived as done', () => {
   library.logProgress(bookId, 80);
   library.commit(replanBooks([bookId], 'keepDate'));
   expect(getPlan().archivedMilestones.map(({ isDone }) => isDone)).toEqual([true, true]);
+});
+
+test('a date that was read ahead and then planned again has one milestone', () => {
+  library.logProgress(bookId, 80);
+  library.commit(replanBooks([bookId], 'keepDate'));
+  expect(getMilestones().filter(({ date }) => date === '2027-01-12')).toMatchObject([
+    { state: 'due' },
+  ]);
+});
+
+describe('archiving a suspended schedule', () => {
+  beforeEach(() => {
+    library.advanceDays(1);
+    library.logProgress(bookId, 38);
+  });
+
+  test('does not mark the days of a pause as missed', () => {
+    library.commit(changeStatus(bookId, 'paused'));
+    library.advanceDays(6);
+    library.commit(replanBooks([bookId], 'keepPace'));
+    expect(getPlan().archivedMilestones).toMatchObject([{ date: '2027-01-12', isDone: true }]);
+  });
+
+  test.each(['finished', 'abandoned'] as const)('adds no milestone after the %s date', (status) => {
+    library.commit(changeStatus(bookId, status));
+    library.advanceDays(6);
+    library.commit(readAgain(bookId));
+    expect(getMilestones().map(({ date }) => date)).toEqual(['2027-01-12']);
+  });
+});
+
+test('reading on weekends is not offered when no weekend is left', () => {
+  library.today = '2027-01-18';
+  expect(listStrategies()).toEqual(['keepDate', 'keepPace']);
 });
 
 test('only keeping the pace is offered after the end date', () => {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, ProgressBar, Row, Text } from '@/components';
+import { listMilestones } from '@/domain/planning/milestones';
 import type { BookRecords } from '@/domain/planning/replan';
 import type { PlanStatus } from '@/domain/planning/status';
 import { hasLoggedReading } from '@/domain/progress/logs';
-import type { Book } from '@/domain/records';
 import { useFormat } from '@/i18n/format';
+import { useToday } from '@/runtime/hooks';
 
 import { PlanStatusBadge } from '../PlanStatusBadge';
 import { usePlanText } from '../usePlanText';
@@ -15,12 +16,13 @@ import { ForecastNote } from './ForecastNote';
 import { ProgressChart } from './ProgressChart';
 
 /** The chart's text summary. */
-function useSummary({ progress }: Book, status: PlanStatus | null): string {
+function useSummary({ book, plan }: BookRecords, status: PlanStatus | null): string {
   const { t } = useTranslation('planning', { keyPrefix: 'tab.summaries' });
   const format = useFormat();
+  const today = useToday();
   const { formatDay } = usePlanText();
-  const { unit, current } = progress;
-  const remaining = (progress.total ?? current) - current;
+  const { unit, current } = book.progress;
+  const remaining = (book.progress.total ?? current) - current;
 
   if (remaining <= 0) {
     return t('complete');
@@ -39,7 +41,8 @@ function useSummary({ progress }: Book, status: PlanStatus | null): string {
   if (todayMilestone && todayMilestone.targetValue > current) {
     return t('today', { amount: format.formatAmount(todayMilestone.targetValue - current, unit) });
   }
-  return t(todayMilestone ? 'todayDone' : 'restDay', { date });
+  const isTodayDone = listMilestones(book, plan, today).some((entry) => entry.date === today);
+  return t(isTodayDone ? 'todayDone' : 'restDay', { date });
 }
 
 interface ProgressCardProps {
@@ -51,7 +54,7 @@ export function ProgressCard({ records, status }: ProgressCardProps): ReactNode 
   const { t } = useTranslation('planning');
   const format = useFormat();
   const { book, logs } = records;
-  const summary = useSummary(book, status);
+  const summary = useSummary(records, status);
   const { unit, total, current } = book.progress;
   if (total === null) {
     return null;
