@@ -52,7 +52,7 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
-import { Switch, useWindowDimensions, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { createStyles, radii, spacing, type Tone, useTheme } from '@/theme';
 
@@ -9,8 +9,7 @@ import { IconTile } from './Badge';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_INLINE_FONT_SCALE = 1.3;
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListItemFrameProps {
   index: number;
@@ -64,7 +63,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   // Large text leaves no room beside the title, so the value and a badge move below it.
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading ?? (icon && !isStacked && <IconTile icon={icon} tone={tone} size={32} />)}

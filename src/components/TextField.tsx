@@ -9,9 +9,10 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStyles, fonts, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { IconButton } from './Button';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
@@ -29,7 +30,6 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
   const borderColor = error ? colors.error : isFocused ? colors.accent : colors.border;
-  const note = error ?? hint;
 
   return (
     <View style={styles.field}>
@@ -59,13 +59,10 @@ export function TextField(props: TextFieldProps): ReactNode {
         />
         {trailing}
       </View>
-      {note ? (
-        <Text
-          variant="small"
-          color={error ? 'error' : 'textMuted'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="small" color="textMuted">
+          {hint}
         </Text>
       ) : null}
     </View>

@@ -5,12 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '@/components';
-import { useFormat } from '@/i18n/format';
 import { useLibrary } from '@/runtime/hooks';
 
 export function DeletionSummary(): ReactNode {
   const { t } = useTranslation('account');
-  const format = useFormat();
   const bookCount = useLibrary((data) => data.books.size);
   return (
     <Section title={t('deletion.deleted')}>
@@ -18,7 +16,7 @@ export function DeletionSummary(): ReactNode {
         <ListRow
           icon={BookOpen}
           tone="neutral"
-          title={t('deletion.books', { count: bookCount, value: format.formatNumber(bookCount) })}
+          title={t('deletion.books', { count: bookCount })}
           subtitle={t('deletion.booksHint')}
         />
         <ListRow

@@ -19,7 +19,7 @@ export function EmailSignInForm({ defaultEmail, onSent }: EmailSignInFormProps):
   const { t } = useTranslation('account');
   const getErrorMessage = useSignInErrorMessage();
   const sendLink = useSendLink(onSent);
-  // The server decides which addresses are valid. This catches only the obvious slips.
+  // The server decides which addresses are valid. This catches only obvious typing errors.
   const email = z
     .string()
     .trim()

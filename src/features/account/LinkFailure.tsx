@@ -17,7 +17,7 @@ interface LinkFailureProps {
   onBack(): void;
 }
 
-/** Explains why a sign-in link did not work, and offers the way on. */
+/** Explains why a sign-in link did not work, and offers the next action. */
 export function LinkFailure(props: LinkFailureProps): ReactNode {
   const { token, error, onRetry, onResent, onBack } = props;
   const { t } = useTranslation(['account', 'common']);

@@ -13,7 +13,7 @@ const SIDE_BOOKS = [
   { direction: 1, book: { title: 'Jane Eyre', authors: ['Charlotte Brontë'] } },
 ];
 
-/** Three fanned covers over the app's promise. `isCompact` leaves room for a notice. */
+/** Three fanned covers over the headline. `isCompact` leaves room for a notice. */
 export function SignInHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { type Confirmation, useConfirm } from '@/components';
 import { useAccount, useRuntime } from '@/runtime/hooks';
 import { listPendingRecords } from '@/sync/pendingRecords';
 
-export type SignOutQuestion = Pick<Confirmation, 'title' | 'confirmLabel'> & {
+type SignOutQuestion = Pick<Confirmation, 'title' | 'confirmLabel'> & {
   /** Shown before the consequences. */
   reason?: string;
 };

@@ -18,8 +18,9 @@ import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
 import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
-import { getExcerpt, TYPE_APPEARANCES } from './appearance';
+import { TYPE_APPEARANCES } from './appearance';
 import { FavoriteButton } from './FavoriteButton';
+import { getExcerpt } from './getExcerpt';
 import { usePositionLabel } from './usePositionLabel';
 
 function Thumbnail({ mediaId, isWide }: { mediaId: string; isWide: boolean }): ReactNode {

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, type MenuItem, MenuSheet } from '@/components';
 import type { Annotation } from '@/domain/records';
 import { useSheet } from '@/features/common/useSheet';
-import { useFormat } from '@/i18n/format';
 
 import { useMarkdownExport } from './useMarkdownExport';
 
@@ -17,14 +16,13 @@ export function AnnotationListMenu(props: { annotations: readonly Annotation[] }
   const { annotations } = props;
   const { t } = useTranslation('annotations');
   const navigation = useNavigation();
-  const format = useFormat();
   const exportMarkdown = useMarkdownExport();
   const sheet = useSheet();
   const count = annotations.length;
 
   const exportItem: MenuItem = {
     label: t('export.action'),
-    description: t('export.description', { count, value: format.formatNumber(count) }),
+    description: t('export.description', { count }),
     icon: FileDown,
     onPress: () => exportMarkdown(annotations),
   };

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Section } from '@/components';
 import { sortByNewest } from '@/domain/annotations/search';
 import type { Book } from '@/domain/records';
-import { useFormat } from '@/i18n/format';
 import { useLibrary } from '@/runtime/hooks';
 
 import { AnnotationCard } from './AnnotationCard';
@@ -19,7 +18,6 @@ const MAX_CARD_COUNT = 10;
 export function BookAnnotationsTab({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation('annotations');
   const navigation = useNavigation();
-  const format = useFormat();
   const { menu, openMenu } = useAnnotationMenu();
   const allAnnotations = useLibrary((data) => data.annotations);
   const annotations = useMemo(
@@ -27,7 +25,7 @@ export function BookAnnotationsTab({ book }: { book: Book }): ReactNode {
     [allAnnotations, book.id],
   );
   const count = annotations.length;
-  const value = format.formatNumber(count);
+
   const openList = () => navigation.navigate('Annotations', { bookId: book.id });
   const addButton = (
     <Button
@@ -52,7 +50,7 @@ export function BookAnnotationsTab({ book }: { book: Book }): ReactNode {
         <>
           {addButton}
           <Section
-            title={t('count', { count, value })}
+            title={t('count', { count })}
             action={{ label: t('bookTab.search'), onPress: openList }}
           >
             {annotations.slice(0, MAX_CARD_COUNT).map((annotation) => (
@@ -61,7 +59,7 @@ export function BookAnnotationsTab({ book }: { book: Book }): ReactNode {
             {count > MAX_CARD_COUNT && (
               <Button
                 variant="secondary"
-                label={t('bookTab.seeAll', { value })}
+                label={t('bookTab.seeAll', { count })}
                 onPress={openList}
               />
             )}

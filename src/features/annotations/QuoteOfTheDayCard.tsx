@@ -9,7 +9,7 @@ import { getQuoteOfTheDay } from '@/domain/annotations/quoteOfTheDay';
 import { useBook, useLibrary, useToday } from '@/runtime/hooks';
 import { spacing } from '@/theme';
 
-import { getExcerpt } from './appearance';
+import { getExcerpt } from './getExcerpt';
 
 const OPENING_QUOTATION_MARK = /^["“‘«„「『]/;
 

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, useContentLayout } from '@/components';
 import type { Annotation, Book } from '@/domain/records';
-import { getExcerpt } from '@/features/annotations/appearance';
+import { getExcerpt } from '@/features/annotations/getExcerpt';
 import { createStyles, radii } from '@/theme';
 
 import { CARD_SIZES, type CardDesign } from './cardDesign';

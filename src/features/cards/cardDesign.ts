@@ -3,7 +3,7 @@ import type { ColorScheme } from '@/theme';
 import type { CardColors } from '@/theme/cards';
 
 export type TemplateName = 'cover' | 'paper' | 'poster' | 'margin';
-export type CardFormat = 'square' | 'story';
+type CardFormat = 'square' | 'story';
 
 export interface CardDesign {
   templateName: TemplateName;

@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, ListGroup, Section } from '@/components';
 import type { Book } from '@/domain/records';
 import { BookRow } from '@/features/common/BookRow';
+import { useAuthorsText } from '@/features/common/useAuthorsText';
+import { useRatingText } from '@/features/reviews/useRatingText';
 import { useFormat } from '@/i18n/format';
 
 import { useAddCatalogBook } from './useAddCatalogBook';
@@ -16,23 +18,22 @@ import { useCopyFinder } from './useCopyFinder';
 
 function CatalogResultRow(props: { entry: CatalogSearchResult; copy?: Book }): ReactNode {
   const { entry, copy } = props;
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation('catalog');
+  const authors = useAuthorsText(entry);
   const format = useFormat();
+  const { formatAverage } = useRatingText();
   const navigation = useNavigation();
   const addCatalogBook = useAddCatalogBook();
-  const { title, authors, pageCount, averageRating, reviewCount } = entry;
+  const { title, pageCount, averageRating, reviewCount } = entry;
   const facts = [
     averageRating !== null &&
       t('add.rating', {
-        rating: format.formatNumber(Number(averageRating.toFixed(1))),
+        rating: formatAverage(averageRating),
         reviewCount: format.formatNumber(reviewCount),
       }),
     copy ? t('add.inLibrary') : pageCount !== null && format.formatAmount(pageCount, 'pages'),
   ];
-  const lines = [
-    authors.join(', ') || t('common:unknownAuthor'),
-    facts.filter(Boolean).join(' · '),
-  ];
+  const lines = [authors, facts.filter(Boolean).join(' · ')];
 
   return (
     <BookRow

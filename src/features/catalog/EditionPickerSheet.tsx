@@ -1,9 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   ListGroup,
   SearchField,
   Section,
@@ -17,7 +15,7 @@ import type { LinkedEdition } from '@/domain/catalog/findLibraryCopy';
 import { createBookSearch } from '@/domain/library/search';
 import { compareText } from '@/domain/text';
 import { BookRow } from '@/features/common/BookRow';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { QueryErrorBanner } from '@/features/common/QueryErrorBanner';
 import { useLibrary } from '@/runtime/hooks';
 
 import { MAX_QUERY_LENGTH, useCatalogSearch } from './useCatalogSearch';
@@ -29,20 +27,11 @@ interface PickerProps {
 }
 
 function CatalogChoices(props: PickerProps & { query: string; excludedIds: unknown[] }): ReactNode {
-  const { t } = useTranslation(['catalog', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('catalog');
   const search = useCatalogSearch(props.query);
 
   if (search.isError) {
-    const retry = { label: t('common:actions.retry'), onPress: () => void search.refetch() };
-    return (
-      <Banner
-        tone="warning"
-        icon={CloudOff}
-        message={getErrorMessage(search.error)}
-        action={retry}
-      />
-    );
+    return <QueryErrorBanner query={search} />;
   }
   if (search.isPending) {
     return <SkeletonList rowCount={2} />;

@@ -11,9 +11,10 @@ import { useToday } from '@/runtime/hooks';
 
 import { type Club, type ClubRead, useClubReads } from './clubQueries';
 import { ClubReplanOffers } from './ClubReplanOffers';
-import { CardSkeleton, RefreshableContent } from './ClubStates';
+import { ClubSkeleton } from './ClubSkeleton';
 import { ReadCard } from './ReadCard';
 import { ReadMenu } from './ReadMenu';
+import { RefreshableContent } from './RefreshableContent';
 import { useClubText } from './useClubText';
 
 const COLLAPSED_READ_COUNT = 5;
@@ -86,7 +87,7 @@ export function ClubBooksTab({ club }: { club: Club }): ReactNode {
     <RefreshableContent>
       {club.description ? <Text color="textMuted">{club.description}</Text> : null}
       <ClubReplanOffers clubId={club.id} />
-      <QueryView query={useClubReads(club.id)} skeleton={<CardSkeleton />}>
+      <QueryView query={useClubReads(club.id)} skeleton={<ClubSkeleton />}>
         {(reads) => <ReadSections club={club} reads={reads} />}
       </QueryView>
     </RefreshableContent>

@@ -35,7 +35,7 @@ import {
   useClubEvents,
   useClubReads,
 } from './clubQueries';
-import { RefreshableContent } from './ClubStates';
+import { RefreshableContent } from './RefreshableContent';
 
 const MAX_MARKER_COUNT = 2;
 const MARKERS = {

@@ -12,7 +12,7 @@ import { useSheet } from '@/features/common/useSheet';
 
 import { ClubCard } from './ClubCard';
 import { useClubs } from './clubQueries';
-import { CardSkeleton } from './ClubStates';
+import { ClubSkeleton } from './ClubSkeleton';
 import { JoinByLinkSheet } from './JoinByLinkSheet';
 
 export function ClubList(): ReactNode {
@@ -40,7 +40,7 @@ export function ClubList(): ReactNode {
         keyExtractor={(club) => club.id}
         renderItem={({ item }) => <ClubCard club={item} />}
         ListHeaderComponent={query.isSuccess && query.data.length > 0 ? actions : null}
-        skeleton={<CardSkeleton />}
+        skeleton={<ClubSkeleton />}
         empty={
           <EmptyState icon={Users} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
             <Button {...create} />

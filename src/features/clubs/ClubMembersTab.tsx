@@ -6,8 +6,8 @@ import { Badge, ListItemFrame, ListRow, SkeletonList } from '@/components';
 import { getLocalDate } from '@/domain/dates';
 import { PagedList } from '@/features/common/PagedList';
 import { UserAvatar } from '@/features/common/UserAvatar';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useSheet } from '@/features/common/useSheet';
-import { useReaderName } from '@/features/social/useReaderName';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useApi } from '@/runtime/hooks';
 
@@ -24,7 +24,7 @@ function MemberRow({ member, onPress }: { member: ClubMember; onPress(): void })
     <ListRow
       title={isSelf ? t('members.you', { name }) : name}
       subtitle={t('members.joined', { date })}
-      leading={<UserAvatar user={isProfileVisible ? reader : { ...reader, avatarMediaId: null }} />}
+      leading={<UserAvatar user={reader} isImageHidden={!isProfileVisible} />}
       badge={role === 'admin' ? <Badge tone="accent" label={t('admin')} /> : undefined}
       onPress={isSelf ? undefined : onPress}
     />

@@ -20,10 +20,10 @@ import { useClubMutation } from './useClubMutation';
 interface ClubMenuProps {
   club: Club;
   /** Called when the last admin tries to leave. */
-  onHandOver(): void;
+  onLastAdminError(): void;
 }
 
-export function ClubMenu({ club, onHandOver }: ClubMenuProps): ReactNode {
+export function ClubMenu({ club, onLastAdminError }: ClubMenuProps): ReactNode {
   const { t } = useTranslation(['clubs', 'common']);
   const navigation = useNavigation();
   const { api, userId } = useAccount();
@@ -50,7 +50,7 @@ export function ClubMenu({ club, onHandOver }: ClubMenuProps): ReactNode {
     });
     if (isConfirmed) {
       leave.mutate(undefined, {
-        onError: (error) => hasErrorCode(error, 'last_admin') && onHandOver(),
+        onError: (error) => hasErrorCode(error, 'last_admin') && onLastAdminError(),
       });
     }
   }

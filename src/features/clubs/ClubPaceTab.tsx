@@ -24,8 +24,8 @@ import { useApi, useToday } from '@/runtime/hooks';
 import { radii } from '@/theme';
 
 import { type Club, type ClubRead, CLUBS_KEY, useClubReads } from './clubQueries';
-import { RefreshableContent } from './ClubStates';
 import { PaceChart, type PaceFigures } from './PaceChart';
+import { RefreshableContent } from './RefreshableContent';
 
 interface ReadPaceProps {
   clubId: string;

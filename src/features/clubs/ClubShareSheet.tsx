@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Section, Sheet, type SheetControl, Text } from '@/components';
 import { ShareLinkPanel } from '@/features/sharing/ShareLinkPanel';
-import { useApi, useServices } from '@/runtime/hooks';
+import { useLinkUrl } from '@/features/sharing/useLinkUrl';
+import { useApi } from '@/runtime/hooks';
 
 import type { Club } from './clubQueries';
 import { useClubMutation } from './useClubMutation';
@@ -11,7 +12,7 @@ import { useClubMutation } from './useClubMutation';
 export function ClubShareSheet({ club, ...sheet }: SheetControl & { club: Club }): ReactNode {
   const { t } = useTranslation('clubs');
   const api = useApi();
-  const { serverUrl } = useServices().configuration;
+  const getLinkUrl = useLinkUrl();
   const path = { clubId: club.id };
   const create = useClubMutation(() => api.post('/api/v1/clubs/{clubId}/invite', { path }));
   const revoke = useClubMutation(() => api.delete('/api/v1/clubs/{clubId}/invite', { path }), {
@@ -25,14 +26,14 @@ export function ClubShareSheet({ club, ...sheet }: SheetControl & { club: Club }
       {club.isPublic && (
         <Section title={t('share.publicPage')}>
           <Text color="textMuted">{t('share.publicHint')}</Text>
-          <ShareLinkPanel url={`${serverUrl}/club/${club.slug}`} title={club.name} />
+          <ShareLinkPanel url={getLinkUrl('club', club.slug)} title={club.name} />
         </Section>
       )}
       {hasInviteSection && (
         <Section title={t('share.invite')}>
           <Text color="textMuted">{t('share.inviteHint')}</Text>
           <ShareLinkPanel
-            url={club.inviteToken && `${serverUrl}/invite/${club.inviteToken}`}
+            url={club.inviteToken && getLinkUrl('invite', club.inviteToken)}
             title={club.name}
             isPending={create.isPending || revoke.isPending}
             onCreate={() => create.mutate()}

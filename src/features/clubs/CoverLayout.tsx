@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { Column, Row } from '@/components';
-
-const MAX_INLINE_FONT_SCALE = 1.3;
+import { Column, Row, useIsLargeText } from '@/components';
 
 interface CoverLayoutProps {
   cover: ReactNode;
@@ -20,7 +17,7 @@ export function CoverLayout({
   align = 'center',
   children,
 }: CoverLayoutProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE && Boolean(cover);
+  const isStacked = useIsLargeText() && Boolean(cover);
   return (
     <Column gap="xs">
       <Row gap="md" align={align}>

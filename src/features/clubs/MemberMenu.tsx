@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuItem, MenuSheet, type SheetControl, useConfirm } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useBlockItem } from '@/features/social/useBlockItem';
-import { useReaderName } from '@/features/social/useReaderName';
 import { useAccount, useApi } from '@/runtime/hooks';
 
 import { type Club, type ClubMember, refreshClubs } from './clubQueries';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Row, Text } from '@/components';
 import { countDaysBetween } from '@/domain/dates';
 import { BookCover } from '@/features/common/BookCover';
+import { useAuthorsText } from '@/features/common/useAuthorsText';
 import { useLibrary, useToday } from '@/runtime/hooks';
 
 import type { Club, ClubRead } from './clubQueries';
@@ -15,7 +16,8 @@ import { useClubText } from './useClubText';
 
 /** A current or upcoming read, with what it means for this member. */
 export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactNode {
-  const { t } = useTranslation(['clubs', 'common']);
+  const { t } = useTranslation('clubs');
+  const authors = useAuthorsText(read.book);
   const text = useClubText();
   const today = useToday();
   const ownBook = useLibrary((data) => data.books.get(read.ownBookId ?? ''));
@@ -31,7 +33,7 @@ export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactN
           {read.book.title}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={2}>
-          {read.book.authors.join(', ') || t('common:unknownAuthor')}
+          {authors}
         </Text>
         <Row>
           <Column fill gap="xs" align="flex-start">

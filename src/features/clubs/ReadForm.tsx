@@ -13,6 +13,7 @@ import {
   Banner,
   Button,
   Column,
+  FieldError,
   ListGroup,
   ListRow,
   Screen,
@@ -29,7 +30,6 @@ import { useFormat } from '@/i18n/format';
 import { useApi } from '@/runtime/hooks';
 
 import type { ClubRead } from './clubQueries';
-import { FieldError } from './FieldError';
 import { useDateLimits } from './useDateLimits';
 import { useEntryEditor } from './useEntryEditor';
 

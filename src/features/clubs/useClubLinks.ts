@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useAccount, useServices } from '@/runtime/hooks';
+import { useLinkUrl } from '@/features/sharing/useLinkUrl';
+import { useAccount } from '@/runtime/hooks';
 
 import { CLUBS_KEY, refreshClubs } from './clubQueries';
 
-export interface ActiveClubLink {
+interface ActiveClubLink {
   kind: 'invite' | 'poll';
   /** The id of the club or the poll. */
   id: string;
@@ -21,7 +22,7 @@ interface ClubLinks {
 /** The invite and poll links that the user can revoke. */
 export function useClubLinks(): ClubLinks {
   const { api, queryClient } = useAccount();
-  const { serverUrl } = useServices().configuration;
+  const getLinkUrl = useLinkUrl();
 
   async function fetchLinks(): Promise<ActiveClubLink[]> {
     const [invites, polls] = await Promise.all([
@@ -30,10 +31,10 @@ export function useClubLinks(): ClubLinks {
     ]);
     return [
       ...invites.map(({ token, ...link }): ActiveClubLink => {
-        return { ...link, kind: 'invite', url: `${serverUrl}/invite/${token}` };
+        return { ...link, kind: 'invite', url: getLinkUrl('invite', token) };
       }),
       ...polls.map(({ token, ...link }): ActiveClubLink => {
-        return { ...link, kind: 'poll', url: `${serverUrl}/p/${token}` };
+        return { ...link, kind: 'poll', url: getLinkUrl('poll', token) };
       }),
     ];
   }

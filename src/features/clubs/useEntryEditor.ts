@@ -34,18 +34,18 @@ export function useEntryEditor<Values>(options: EntryEditorOptions<Values>): Ent
   const confirm = useConfirm();
   const { allowLeaving } = useDiscardGuard(isDirty);
 
-  function leave(): void {
+  function closeEditor(): void {
     allowLeaving();
     navigation.goBack();
   }
 
   const save = useClubMutation(existing?.update ?? create, {
     message: t(`${kind}.${existing ? 'saved' : 'added'}`),
-    onSuccess: leave,
+    onSuccess: closeEditor,
   });
   const remove = useClubMutation(async () => existing?.remove(), {
     message: t(`${kind}.removed`),
-    onSuccess: leave,
+    onSuccess: closeEditor,
   });
 
   async function confirmRemove(): Promise<void> {

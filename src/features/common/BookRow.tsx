@@ -7,6 +7,7 @@ import type { Book } from '@/domain/records';
 import type { Tone } from '@/theme';
 
 import { BookCover, type CoverBook } from './BookCover';
+import { useAuthorsText } from './useAuthorsText';
 
 interface BookRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
   book: CoverBook;
@@ -14,11 +15,11 @@ interface BookRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
 
 /** The subtitle defaults to the authors. */
 export function BookRow({ book, ...row }: BookRowProps): ReactNode {
-  const { t } = useTranslation();
+  const authors = useAuthorsText(book);
   return (
     <ListRow
       title={book.title}
-      subtitle={book.authors.join(', ') || t('unknownAuthor')}
+      subtitle={authors}
       leading={<BookCover book={book} width={36} />}
       {...row}
     />

@@ -1,10 +1,11 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { PagedQuery } from '@/api/usePagedQuery';
 import { ListContent } from '@/components';
 
 import { QueryError } from './QueryView';
+import { useRefreshState } from './useRefreshState';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
@@ -15,14 +16,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 /** An online list that pages, pulls to refresh, and has loading, empty and error states. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   const { query, skeleton, empty, ...list } = props;
-  const [isRefreshing, setRefreshing] = useState(false);
+  const refreshState = useRefreshState(query.refetch);
   const hasFailed = query.isError && !query.isFetchNextPageError;
-
-  async function refresh(): Promise<void> {
-    setRefreshing(true);
-    await query.refetch();
-    setRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -33,8 +28,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   return (
     <ListContent
       data={hasFailed ? [] : (query.data ?? [])}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...refreshState}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.8}
       ListEmptyComponent={<>{query.isSuccess && empty}</>}

@@ -8,15 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode, isOfflineError } from '@/api/apiError';
 import { Button, EmptyState } from '@/components';
 
-interface QueryErrorProps {
+export interface QueryErrorProps {
   query: { error: unknown; isFetching: boolean; refetch(): unknown };
+  /** Replaces the default state of a `not_found` error. */
+  notFoundState?: ReactNode;
 }
 
 /** The offline, not-found or failure state of an online screen. */
-export function QueryError({ query }: QueryErrorProps): ReactNode {
+export function QueryError({ query, notFoundState }: QueryErrorProps): ReactNode {
   const { t } = useTranslation();
   if (hasErrorCode(query.error, 'not_found')) {
-    return <EmptyState icon={SearchX} tone="neutral" title={t('errors.notFound')} />;
+    return (
+      notFoundState ?? <EmptyState icon={SearchX} tone="neutral" title={t('errors.notFound')} />
+    );
   }
   const isOffline = isOfflineError(query.error);
   return (

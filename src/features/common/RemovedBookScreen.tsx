@@ -2,16 +2,10 @@ import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, EmptyState, Screen, ScrollContent } from '@/components';
+import { MessageScreen } from './MessageScreen';
 
 /** Replaces a screen whose book was removed, on this device or another. */
 export function RemovedBookScreen(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Screen header={<BackHeader />}>
-      <ScrollContent>
-        <EmptyState icon={BookX} tone="neutral" title={t('errors.bookRemoved')} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <MessageScreen icon={BookX} tone="neutral" title={t('errors.bookRemoved')} />;
 }

@@ -5,7 +5,7 @@ import { useToast } from '@/components';
 import type { BuildChanges } from '@/domain/changes';
 import { useAccount } from '@/runtime/hooks';
 
-export interface CommitFeedback {
+interface CommitFeedback {
   /** Shown in a toast once the changes are stored. */
   message: string;
   /** The changes that the toast's Undo button commits. */

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconTile, Row, ScrollContent, Text, useToast } from '@/components';
 import { serializeBackup } from '@/domain/export/backup';
 import { exportCsv } from '@/domain/export/exportCsv';
-import { ImportFrame, StepHeading } from '@/features/import/ImportFrame';
+import { ImportFrame } from '@/features/import/ImportFrame';
+import { StepHeading } from '@/features/import/StepHeading';
 import { type JobControl, useJob } from '@/features/import/useJob';
 import { useAccount, useLibrary, useServices, useToday } from '@/runtime/hooks';
 

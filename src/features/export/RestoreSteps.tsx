@@ -8,8 +8,9 @@ import type { TypedRecord } from '@/domain/changes';
 import { getLocalDate } from '@/domain/dates';
 import { type Count, countLabels, CountList } from '@/features/import/CountList';
 import { FileCard } from '@/features/import/FileCard';
-import { ImportFrame, StepHeading } from '@/features/import/ImportFrame';
-import { ReportHeading } from '@/features/import/ReportParts';
+import { ImportFrame } from '@/features/import/ImportFrame';
+import { ReportHeading } from '@/features/import/ReportHeading';
+import { StepHeading } from '@/features/import/StepHeading';
 import type { SaveResult } from '@/features/import/useSaveRecords';
 import { useFormat } from '@/i18n/format';
 

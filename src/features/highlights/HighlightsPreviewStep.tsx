@@ -2,29 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Column,
-  ListContent,
-  ListGroup,
-  ListItemFrame,
-  ListRow,
-  OptionSheet,
-} from '@/components';
+import { Column, ListContent, ListGroup, ListItemFrame, ListRow, OptionSheet } from '@/components';
 import type { Target } from '@/domain/highlights/matchBooks';
 import type { BookStatus } from '@/domain/records';
 import { useSheet } from '@/features/common/useSheet';
 import { countLabels, CountTiles } from '@/features/import/CountList';
 import { FileCard } from '@/features/import/FileCard';
-import { ImportFrame, StepHeading } from '@/features/import/ImportFrame';
-import { SkipReasons } from '@/features/import/ReportParts';
+import { PREVIEW_STATUSES, PreviewFrame } from '@/features/import/PreviewFrame';
+import { SkipReasons } from '@/features/import/SkipReasons';
+import { StepHeading } from '@/features/import/StepHeading';
 import { spacing } from '@/theme';
 
 import { ClippedBookRow } from './ClippedBookRow';
 import { RematchSheet } from './RematchSheet';
 import type { PreviewState } from './useHighlightsImport';
-
-const STATUSES: BookStatus[] = ['want', 'reading', 'finished'];
 
 interface HighlightsPreviewStepProps {
   state: PreviewState;
@@ -79,15 +70,11 @@ export function HighlightsPreviewStep(props: HighlightsPreviewStepProps): ReactN
   );
 
   return (
-    <ImportFrame
-      footer={
-        <Button
-          label={t('preview.submit', { count })}
-          disabled={count === 0}
-          isPending={isUpdating}
-          onPress={() => onSubmit(newBookStatus)}
-        />
-      }
+    <PreviewFrame
+      submitLabel={t('preview.submit', { count })}
+      isEmpty={count === 0}
+      isUpdating={isUpdating}
+      onSubmit={() => onSubmit(newBookStatus)}
     >
       <ListContent
         data={books}
@@ -118,11 +105,11 @@ export function HighlightsPreviewStep(props: HighlightsPreviewStepProps): ReactN
       <OptionSheet
         {...statusSheet.control}
         title={t('preview.newBookStatus')}
-        options={STATUSES.map((value) => ({ value, label: t(`import:statuses.${value}`) }))}
+        options={PREVIEW_STATUSES.map((value) => ({ value, label: t(`import:statuses.${value}`) }))}
         value={newBookStatus}
         onChange={setNewBookStatus}
       />
-    </ImportFrame>
+    </PreviewFrame>
   );
 }
 

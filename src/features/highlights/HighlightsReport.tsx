@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, ScrollContent } from '@/components';
 import { countLabels } from '@/features/import/CountList';
 import { ImportFrame } from '@/features/import/ImportFrame';
-import { ReportHeading, SkipReasons, UndoImportButton } from '@/features/import/ReportParts';
+import { ReportHeading } from '@/features/import/ReportHeading';
+import { SkipReasons } from '@/features/import/SkipReasons';
+import { UndoImportButton } from '@/features/import/UndoImportButton';
 
 import type { ReportState } from './useHighlightsImport';
 

@@ -39,7 +39,7 @@ interface JobStepsProps {
   title: string;
   job: Job;
   onChooseFile(): unknown;
-  /** Other ways on from a refused file. */
+  /** Additional buttons for a refused file. */
   refusalActions?: ReactNode;
   /** The current step, which is shown while no job needs the screen. */
   children: ReactNode;
@@ -53,8 +53,7 @@ export function JobSteps({
   refusalActions,
   children,
 }: JobStepsProps): ReactNode {
-  const { t } = useTranslation('import');
-  const { t: tCommon } = useTranslation();
+  const { t } = useTranslation(['import', 'common']);
 
   function renderStep(): ReactNode {
     if (job.progress && job.progress.kind !== 'updating') {
@@ -78,7 +77,7 @@ export function JobSteps({
               label={t('chooseAnotherFile')}
               onPress={onChooseFile}
             />
-            <Button variant="quiet" label={tCommon('actions.cancel')} onPress={job.clearRefusal} />
+            <Button variant="quiet" label={t('common:actions.cancel')} onPress={job.clearRefusal} />
           </EmptyState>
         </ScrollContent>
       </ImportFrame>

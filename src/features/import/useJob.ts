@@ -8,7 +8,7 @@ import { scaleProgress, type Task } from '@/domain/import/task';
 const TIME_SLICE_MS = 24;
 
 /** An `updating` job runs behind the current screen. The others replace it with their progress. */
-export type JobKind = 'reading' | 'updating' | 'saving';
+type JobKind = 'reading' | 'updating' | 'saving';
 
 export interface JobProgress {
   kind: JobKind;

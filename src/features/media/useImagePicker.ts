@@ -5,7 +5,7 @@ import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@/domain/limits';
 import { useAccount, useServices } from '@/runtime/hooks';
 import type { MediaPurpose } from '@/sync/media/mediaFiles';
 
-export type ImageSource = 'camera' | 'gallery';
+type ImageSource = 'camera' | 'gallery';
 
 interface ImagePickerOptions {
   purpose: MediaPurpose;

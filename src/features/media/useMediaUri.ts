@@ -4,7 +4,7 @@ import { useAccount } from '@/runtime/hooks';
 import { getRetryDelay } from '@/sync/media/createUploadQueue';
 import type { MediaKind } from '@/sync/media/mediaFiles';
 
-export interface MediaFile {
+interface MediaFile {
   uri: string | null;
   /** True from the first failed download until one succeeds. */
   isUnavailable: boolean;

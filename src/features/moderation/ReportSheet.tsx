@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +7,14 @@ import { z } from 'zod';
 import {
   Button,
   Column,
+  FieldError,
   FormField,
   OptionCard,
   Sheet,
   type SheetControl,
   Text,
-  useToast,
 } from '@/components';
-import { useErrorToast } from '@/features/common/useErrorMessage';
+import { useApiMutation } from '@/features/common/useApiMutation';
 import { useApi } from '@/runtime/hooks';
 
 const MAX_DETAILS_LENGTH = 1_000;
@@ -31,22 +30,17 @@ interface ReportTarget {
 function ReportForm({ onSent, ...target }: ReportTarget & { onSent(): void }): ReactNode {
   const { t } = useTranslation('moderation');
   const api = useApi();
-  const showToast = useToast();
-  const showError = useErrorToast();
+
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { details: '' },
   });
   const reason = useController({ control, name: 'reason' });
-  const report = useMutation({
-    mutationFn: (values: z.infer<typeof reportSchema>) =>
+  const report = useApiMutation(
+    (values: z.infer<typeof reportSchema>) =>
       api.post('/api/v1/reports', { body: { ...target, ...values } }),
-    onSuccess() {
-      onSent();
-      showToast({ message: t('sent') });
-    },
-    onError: (error) => showError(error),
-  });
+    { message: t('sent'), onSuccess: onSent },
+  );
 
   return (
     <>
@@ -60,11 +54,7 @@ function ReportForm({ onSent, ...target }: ReportTarget & { onSent(): void }): R
             onPress={() => reason.field.onChange(value)}
           />
         ))}
-        {reason.fieldState.error && (
-          <Text variant="small" color="error" role="alert">
-            {t('reasonRequired')}
-          </Text>
-        )}
+        <FieldError message={reason.fieldState.error && t('reasonRequired')} />
       </Column>
       <FormField
         control={control}

@@ -4,7 +4,7 @@ import BookPlus from 'lucide-react-native/icons/book-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, useToast } from '@/components';
+import { Banner, Button } from '@/components';
 import { computePollResults } from '@/domain/clubs/polls';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
 import { useFormat } from '@/i18n/format';
@@ -18,16 +18,14 @@ export function NextReadAction({ poll }: { poll: Poll }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const api = useApi();
-  const showToast = useToast();
+
   const path = { pollId: poll.id };
   const schedule = useClubMutation(
     (optionId: string) =>
       api.post('/api/v1/polls/{pollId}/next-read', { path, body: { optionId } }),
     {
-      onSuccess({ book, startDate }) {
-        const date = format.formatDate(startDate);
-        showToast({ message: t('nextRead.scheduled', { title: book.title, date }) });
-      },
+      message: ({ book, startDate }) =>
+        t('nextRead.scheduled', { title: book.title, date: format.formatDate(startDate) }),
     },
   );
 

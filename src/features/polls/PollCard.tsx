@@ -7,7 +7,7 @@ import { Badge, Card, Column, Row, Text, Touchable } from '@/components';
 import { computePollResults } from '@/domain/clubs/polls';
 import { getLocalDate, getLocalTime } from '@/domain/dates';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
-import { useReaderName } from '@/features/social/useReaderName';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useFormat } from '@/i18n/format';
 import { useAccount, useApi } from '@/runtime/hooks';
 import { useTheme } from '@/theme';

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Section, Text } from '@/components';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
 import { ShareLinkPanel } from '@/features/sharing/ShareLinkPanel';
-import { useApi, useServices } from '@/runtime/hooks';
+import { useLinkUrl } from '@/features/sharing/useLinkUrl';
+import { useApi } from '@/runtime/hooks';
 
 import type { Poll } from './pollQueries';
 
 export function PollLinkSection({ poll }: { poll: Poll }): ReactNode {
   const { t } = useTranslation('polls');
   const api = useApi();
-  const { serverUrl } = useServices().configuration;
+  const getLinkUrl = useLinkUrl();
   const path = { pollId: poll.id };
   const create = useClubMutation(() => api.post('/api/v1/polls/{pollId}/link', { path }));
   const revoke = useClubMutation(() => api.delete('/api/v1/polls/{pollId}/link', { path }), {
@@ -23,7 +24,7 @@ export function PollLinkSection({ poll }: { poll: Poll }): ReactNode {
         {t(poll.club ? 'link.clubHint' : 'link.standaloneHint')}
       </Text>
       <ShareLinkPanel
-        url={poll.shareToken && `${serverUrl}/p/${poll.shareToken}`}
+        url={poll.shareToken && getLinkUrl('poll', poll.shareToken)}
         title={poll.question}
         isPending={create.isPending || revoke.isPending}
         onCreate={() => create.mutate()}

@@ -5,27 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, EmptyState, Skeleton, SkeletonBlock } from '@/components';
+import { Button, EmptyState } from '@/components';
 import type { Club } from '@/features/clubs/clubQueries';
 import { PagedList } from '@/features/common/PagedList';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { PollListCard } from './PollCard';
 import { usePolls } from './pollQueries';
-
-export function PollSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <Card>
-        <SkeletonBlock width={52} height={24} radius={radii.full} />
-        <SkeletonBlock width="80%" height={24} />
-        {[0, 1, 2].map((index) => (
-          <SkeletonBlock key={index} height={64} radius={radii.field} />
-        ))}
-      </Card>
-    </Skeleton>
-  );
-}
+import { PollSkeleton } from './PollSkeleton';
 
 /** The polls of `club`, or without one every poll that the user can see. */
 export function PollList({ club }: { club?: Club }): ReactNode {

@@ -6,10 +6,19 @@ import type { ReactNode } from 'react';
 import { useFieldArray, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Column, FormField, IconButton, ListGroup, Row, Section, Text } from '@/components';
+import {
+  Chip,
+  Column,
+  FieldError,
+  FormField,
+  IconButton,
+  ListGroup,
+  Row,
+  Section,
+  Text,
+} from '@/components';
 import { MAX_OPTION_COUNT } from '@/domain/clubs/limits';
 import { EditionPickerSheet } from '@/features/catalog/EditionPickerSheet';
-import { FieldError } from '@/features/clubs/FieldError';
 import { BookRow } from '@/features/common/BookRow';
 import { useSheet } from '@/features/common/useSheet';
 import { ImageSourceSheet } from '@/features/media/ImageSourceSheet';
@@ -26,7 +35,7 @@ export function PollOptionFields({ form }: { form: UseFormReturn<PollValues> }):
   const bookSheet = useSheet();
   const imageSheet = useSheet();
 
-  /** A book or a picture takes the place of the first text option that is still empty. */
+  /** A book or a picture replaces the first text option that is still empty. */
   function addOption(build: (number: number) => OptionValues): void {
     const options = form.getValues('options');
     const index = options.findIndex(({ kind, label }) => kind === 'text' && label.trim() === '');

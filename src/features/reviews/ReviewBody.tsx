@@ -8,19 +8,19 @@ import { sizes, spacing } from '@/theme';
 const MAX_EXCERPT_LENGTH = 280;
 const MAX_EXCERPT_LINE_COUNT = 6;
 
-function getExcerpt(body: string): string {
+function getReviewExcerpt(body: string): string {
   const start = [...body].slice(0, MAX_EXCERPT_LENGTH).join('');
   return start.split('\n', MAX_EXCERPT_LINE_COUNT).join('\n');
 }
 
-/** The text of a review. A long one is folded. */
+/** The text of a review. A long one starts collapsed. */
 export function ReviewBody({ body }: { body: string }): ReactNode {
   const { t } = useTranslation('reviews');
   const [isExpanded, setExpanded] = useState(false);
   if (body === '') {
     return null;
   }
-  const excerpt = getExcerpt(body);
+  const excerpt = getReviewExcerpt(body);
   if (isExpanded || excerpt === body) {
     return <Text selectable>{body}</Text>;
   }

@@ -13,6 +13,7 @@ import {
   Banner,
   Button,
   Card,
+  FieldError,
   FormField,
   IconButton,
   RatingInput,
@@ -67,21 +68,22 @@ export function ReviewForm({ book, ratings }: { book: Book; ratings: EntryRating
   const rating = useController({ control, name: 'rating' });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  function leave(): void {
+  function closeEditor(): void {
     allowLeaving();
     navigation.goBack();
   }
 
-  const { deleteReview, isDeleting } = useDeleteReview(catalogBookId, leave);
-  const publish = useSocialMutation(async (body: ReviewValues) => {
-    // The server needs the reader's name, and the book's visibility for the feed.
-    await pushIfDirty(account, 'profile', account.userId);
-    await pushIfDirty(account, 'book', book.id);
-    const path = { catalogBookId };
-    await account.api.put('/api/v1/catalog/{catalogBookId}/own-review', { path, body });
-    leave();
-    return t('editor.published');
-  });
+  const { deleteReview, isDeleting } = useDeleteReview(catalogBookId, closeEditor);
+  const publish = useSocialMutation(
+    async (body: ReviewValues) => {
+      // The server needs the reader's name, and the book's visibility for the feed.
+      await pushIfDirty(account, 'profile', account.userId);
+      await pushIfDirty(account, 'book', book.id);
+      const path = { catalogBookId };
+      await account.api.put('/api/v1/catalog/{catalogBookId}/own-review', { path, body });
+    },
+    { message: t('editor.published'), onSuccess: closeEditor },
+  );
 
   const deleteButton = ownReview && (
     <IconButton
@@ -110,11 +112,7 @@ export function ReviewForm({ book, ratings }: { book: Book; ratings: EntryRating
             {t('editor.rating')}
           </Text>
           <RatingInput rating={rating.field.value} onChange={rating.field.onChange} />
-          {rating.fieldState.error && (
-            <Text variant="small" color="error" role="alert">
-              {rating.fieldState.error.message}
-            </Text>
-          )}
+          <FieldError message={rating.fieldState.error?.message} />
         </Card>
         <FormField
           multiline

@@ -4,7 +4,7 @@ import { useConfirm } from '@/components';
 import { useSocialMutation } from '@/features/social/useSocialMutation';
 import { useApi } from '@/runtime/hooks';
 
-/** Deletes the caller's review after a question. */
+/** Deletes the caller's review after confirmation. */
 export function useDeleteReview(
   catalogBookId: string,
   onDeleted?: () => void,
@@ -12,11 +12,10 @@ export function useDeleteReview(
   const { t } = useTranslation('reviews');
   const api = useApi();
   const confirm = useConfirm();
-  const deletion = useSocialMutation(async () => {
-    await api.delete('/api/v1/catalog/{catalogBookId}/own-review', { path: { catalogBookId } });
-    onDeleted?.();
-    return t('editor.deleted');
-  });
+  const deletion = useSocialMutation(
+    () => api.delete('/api/v1/catalog/{catalogBookId}/own-review', { path: { catalogBookId } }),
+    { message: t('editor.deleted'), onSuccess: () => onDeleted?.() },
+  );
 
   async function deleteReview(): Promise<void> {
     const question = { title: t('editor.deleteTitle'), message: t('editor.deleteMessage') };

@@ -14,6 +14,6 @@ export function useRatingText(): RatingText {
   const format = useFormat();
   return {
     formatAverage: (average) => format.formatNumber(Math.round(average * 10) / 10),
-    formatReviewCount: (count) => t('count', { count, value: format.formatNumber(count) }),
+    formatReviewCount: (count) => t('count', { count }),
   };
 }

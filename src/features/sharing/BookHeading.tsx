@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Cover, Skeleton, SkeletonBlock, Text } from '@/components';
 import { BookCover, type CoverBook } from '@/features/common/BookCover';
+import { useAuthorsText } from '@/features/common/useAuthorsText';
 import { radii } from '@/theme';
 
 const COVER_WIDTH = 132;
@@ -16,7 +16,7 @@ interface BookHeadingProps {
 
 /** A centred cover, title and authors, for a book that is not the reader's own. */
 export function BookHeading({ book, caption, coverUri }: BookHeadingProps): ReactNode {
-  const { t } = useTranslation();
+  const authors = useAuthorsText(book);
   return (
     <Column align="center" gap="lg">
       {coverUri ? (
@@ -34,7 +34,7 @@ export function BookHeading({ book, caption, coverUri }: BookHeadingProps): Reac
           {book.title}
         </Text>
         <Text color="textMuted" align="center" numberOfLines={3}>
-          {book.authors.join(', ') || t('unknownAuthor')}
+          {authors}
         </Text>
       </Column>
     </Column>

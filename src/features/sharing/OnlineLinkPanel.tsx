@@ -1,9 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner, Skeleton, SkeletonBlock } from '@/components';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { Skeleton, SkeletonBlock } from '@/components';
+import { QueryErrorBanner } from '@/features/common/QueryErrorBanner';
 import { radii, sizes } from '@/theme';
 
 import type { LinkTarget } from './linkRequests';
@@ -22,22 +20,12 @@ interface OnlineLinkPanelProps extends LinkTarget {
 /** The panel of a card or profile link, whose token only the server holds. */
 export function OnlineLinkPanel(props: OnlineLinkPanelProps): ReactNode {
   const { kind, targetId, title, isCreating, onCreate, children } = props;
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const getLinkUrl = useLinkUrl();
   const links = useActiveLinks();
   const revoke = useRevokeLink({ kind, targetId });
 
   if (links.isError) {
-    const action = { label: t('actions.retry'), onPress: () => links.refetch() };
-    return (
-      <Banner
-        tone="warning"
-        icon={CloudOff}
-        message={getErrorMessage(links.error)}
-        action={action}
-      />
-    );
+    return <QueryErrorBanner query={links} />;
   }
   if (links.isPending) {
     return (

@@ -26,7 +26,7 @@ function ActiveLink(props: ShareLinkPanelProps & { url: string }): ReactNode {
   const styles = useStyles();
   const { clipboard, shareSheet } = useServices();
   const showToast = useToast();
-  // The question is inline because the panel is usually in a sheet, and sheets do not stack.
+  // The confirmation is inline because the panel is usually in a sheet, and sheets do not stack.
   const [isConfirming, setConfirming] = useState(false);
 
   function copyLink(): void {

@@ -1,10 +1,17 @@
-import type { Schemas } from '@/api/types';
 import { useServices } from '@/runtime/hooks';
 
-export type LinkKind = Schemas['ActiveLink']['kind'];
+const PATH_PREFIXES = {
+  book: 'b',
+  card: 'c',
+  profile: 'r',
+  poll: 'p',
+  invite: 'invite',
+  club: 'club',
+};
 
-const PATH_PREFIXES: Record<LinkKind, string> = { book: 'b', card: 'c', profile: 'r' };
+export type LinkKind = keyof typeof PATH_PREFIXES;
 
+/** Builds a public URL. For a public club, `token` is its slug. */
 export function useLinkUrl(): (kind: LinkKind, token: string) => string {
   const { serverUrl } = useServices().configuration;
   return (kind, token) => `${serverUrl}/${PATH_PREFIXES[kind]}/${token}`;

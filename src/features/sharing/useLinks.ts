@@ -1,14 +1,7 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components';
-import { useErrorToast } from '@/features/common/useErrorMessage';
+import { useApiMutation } from '@/features/common/useApiMutation';
 import { useAccount, useApi } from '@/runtime/hooks';
 
 import { type ActiveLink, type LinkTarget, revokeLink } from './linkRequests';
@@ -23,21 +16,13 @@ export function useActiveLinks(): UseQueryResult<ActiveLink[]> {
   return useQuery({ queryKey: LINKS_KEY, queryFn: () => api.get('/api/v1/links'), staleTime: 0 });
 }
 
-/** Runs `request`, and stays pending until the list of links shows its outcome. */
+/** A write request that refetches the active links. */
 export function useLinkMutation(request: () => Promise<unknown>, message?: string): LinkMutation {
   const { t } = useTranslation('sharing');
-  const queryClient = useQueryClient();
-  const showToast = useToast();
-  const showError = useErrorToast();
-  return useMutation({
-    mutationFn: request,
-    async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: LINKS_KEY });
-      if (message) {
-        showToast({ message });
-      }
-    },
-    onError: (error) => showError(error, { not_found: t('notSynced') }),
+  return useApiMutation(request, {
+    message,
+    invalidatedKey: LINKS_KEY,
+    errorMessages: { not_found: t('notSynced') },
   });
 }
 

@@ -8,7 +8,7 @@ import { useActiveLinks } from './useLinks';
 import { type LinkKind, useLinkUrl } from './useLinkUrl';
 
 export interface ListedLink {
-  kind: LinkKind | 'invite' | 'poll';
+  kind: Exclude<LinkKind, 'club'>;
   title: string;
   url: string;
   /** Resolves once the server has confirmed. */

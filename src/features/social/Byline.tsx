@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Text, Touchable } from '@/components';
 import { UserAvatar } from '@/features/common/UserAvatar';
+import { useReaderName } from '@/features/common/useReaderName';
 import { sizes, spacing } from '@/theme';
 
 import type { Reader } from './queries';
-import { useReaderName } from './useReaderName';
 
 interface BylineProps {
   reader: Reader;
@@ -21,7 +21,7 @@ export function Byline({ reader, detail, isProfileHidden }: BylineProps): ReactN
   const navigation = useNavigation();
   const content = (
     <>
-      <UserAvatar size={38} user={isProfileHidden ? { ...reader, avatarMediaId: null } : reader} />
+      <UserAvatar size={38} user={reader} isImageHidden={isProfileHidden} />
       <Column fill>
         <Text variant="bodyStrong" numberOfLines={1}>
           {useReaderName(reader)}

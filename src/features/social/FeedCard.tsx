@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Card, Column, RatingStars, Row, Text, Touchable } from '@/components';
 import { BookCover } from '@/features/common/BookCover';
+import { useAuthorsText } from '@/features/common/useAuthorsText';
 import { ReviewBody } from '@/features/reviews/ReviewBody';
 import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
@@ -28,7 +29,8 @@ interface FeedCardProps {
 
 export function FeedCard({ event, onPressBook }: FeedCardProps): ReactNode {
   const { actor, book, kind, progress, review } = event;
-  const { t } = useTranslation(['social', 'common']);
+  const { t } = useTranslation('social');
+  const authors = useAuthorsText(book);
   const format = useFormat();
   const today = useToday();
   const position = format.formatPosition(progress.current, progress.unit);
@@ -49,7 +51,7 @@ export function FeedCard({ event, onPressBook }: FeedCardProps): ReactNode {
               {book.title}
             </Text>
             <Text variant="small" color="textMuted" numberOfLines={1}>
-              {book.authors.join(', ') || t('common:unknownAuthor')}
+              {authors}
             </Text>
           </Column>
           {kind === 'progress' && <ProgressLine progress={progress} />}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useConfirm } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useAccount } from '@/runtime/hooks';
 
 import type { ListedReader, Reader } from './queries';
 import { pushIfDirty } from './syncState';
 import { useNamePrompt } from './useNamePrompt';
-import { useReaderName } from './useReaderName';
 import { useSocialMutation } from './useSocialMutation';
 
 interface FollowButtonProps {
@@ -28,17 +28,20 @@ export function FollowButton(props: FollowButtonProps): ReactNode {
   const name = useReaderName(reader);
   const path = { userId: reader.id };
 
-  const follow = useSocialMutation(async () => {
+  async function sendFollowRequest() {
     await pushIfDirty(account, 'profile', account.userId);
-    const result = await account.api.put('/api/v1/following/{userId}', { path, body: { token } });
-    return result.followState === 'following'
-      ? t('follow.nowFollowing', { name })
-      : t('follow.requestSent');
+    return account.api.put('/api/v1/following/{userId}', { path, body: { token } });
+  }
+
+  const follow = useSocialMutation(sendFollowRequest, {
+    message: (result) =>
+      result.followState === 'following'
+        ? t('follow.nowFollowing', { name })
+        : t('follow.requestSent'),
   });
-  const unfollow = useSocialMutation(async () => {
-    await account.api.delete('/api/v1/following/{userId}', { path });
-    return undefined;
-  });
+  const unfollow = useSocialMutation(() =>
+    account.api.delete('/api/v1/following/{userId}', { path }),
+  );
 
   async function confirmUnfollow(): Promise<void> {
     const action = followState === 'following' ? 'unfollow' : 'withdraw';

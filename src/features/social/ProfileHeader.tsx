@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Avatar, Badge, Column, Row, Skeleton, SkeletonBlock, StatTile, Text } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useMediaUri } from '@/features/media/useMediaUri';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useFormat } from '@/i18n/format';
@@ -11,7 +12,6 @@ import { getMaxFontScale, radii, sizes } from '@/theme';
 
 import { FollowButton } from './FollowButton';
 import type { ReaderProfile } from './queries';
-import { useReaderName } from './useReaderName';
 
 const AVATAR_SIZE = 76;
 const MIN_TILE_WIDTH = 86;

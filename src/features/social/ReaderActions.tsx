@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, useConfirm } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useApi } from '@/runtime/hooks';
 
 import { FollowButton } from './FollowButton';
 import type { ListedReader } from './queries';
-import { useReaderName } from './useReaderName';
 import { useSocialMutation } from './useSocialMutation';
 
 interface ActionsProps {
@@ -18,9 +18,8 @@ interface ActionsProps {
 
 function useRemoveFollower(userId: string, message: string) {
   const api = useApi();
-  return useSocialMutation(async () => {
-    await api.delete('/api/v1/followers/{userId}', { path: { userId } });
-    return message;
+  return useSocialMutation(() => api.delete('/api/v1/followers/{userId}', { path: { userId } }), {
+    message,
   });
 }
 
@@ -58,10 +57,10 @@ export function RequestActions({ reader }: ActionsProps): ReactNode {
   const api = useApi();
   const name = useReaderName(reader);
   const decline = useRemoveFollower(reader.id, t('lists.declined'));
-  const approve = useSocialMutation(async () => {
-    await api.put('/api/v1/followers/{userId}', { path: { userId: reader.id } });
-    return t('lists.approved', { name });
-  });
+  const approve = useSocialMutation(
+    () => api.put('/api/v1/followers/{userId}', { path: { userId: reader.id } }),
+    { message: t('lists.approved', { name }) },
+  );
   return (
     <>
       <IconButton
@@ -85,10 +84,10 @@ export function BlockedActions({ reader }: ActionsProps): ReactNode {
   const { t } = useTranslation('social');
   const api = useApi();
   const name = useReaderName(reader);
-  const unblock = useSocialMutation(async () => {
-    await api.delete('/api/v1/blocks/{userId}', { path: { userId: reader.id } });
-    return t('block.unblocked', { name });
-  });
+  const unblock = useSocialMutation(
+    () => api.delete('/api/v1/blocks/{userId}', { path: { userId: reader.id } }),
+    { message: t('block.unblocked', { name }) },
+  );
   return (
     <Button
       isCompact

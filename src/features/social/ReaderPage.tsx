@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { BackHeader, Screen, ScrollContent } from '@/components';
+import { BackHeader, Screen } from '@/components';
+import { PendingScreen } from '@/features/common/PendingScreen';
 import { useAccount } from '@/runtime/hooks';
 
 import { ProfileSkeleton } from './ProfileHeader';
@@ -12,25 +13,25 @@ import { ReportMenu } from './ReportMenu';
 
 interface ReaderPageProps {
   query: UseQueryResult<ReaderProfile>;
-  errorState: ReactNode;
+  notFoundState: ReactNode;
   token?: string;
 }
 
 /** A profile, whether it was reached by its id or by its link. */
-export function ReaderPage({ query, errorState, token }: ReaderPageProps): ReactNode {
+export function ReaderPage({ query, notFoundState, token }: ReaderPageProps): ReactNode {
   const navigation = useNavigation();
   const { userId } = useAccount();
-  const reader = query.data?.reader;
-  const menu = reader && reader.id !== userId && (
-    <ReportMenu reader={reader} onBlocked={navigation.goBack} />
-  );
+  if (!query.isSuccess) {
+    return (
+      <PendingScreen query={query} skeleton={<ProfileSkeleton />} notFoundState={notFoundState} />
+    );
+  }
+
+  const { reader } = query.data;
+  const menu = reader.id !== userId && <ReportMenu reader={reader} onBlocked={navigation.goBack} />;
   return (
     <Screen header={<BackHeader actions={menu} />}>
-      {query.isSuccess ? (
-        <ProfileView profile={query.data} token={token} />
-      ) : (
-        <ScrollContent>{query.isError ? errorState : <ProfileSkeleton />}</ScrollContent>
-      )}
+      <ProfileView profile={query.data} token={token} />
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MenuSheet } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useSheet } from '@/features/common/useSheet';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 
 import type { Reader } from './queries';
 import { useBlockItem } from './useBlockItem';
-import { useReaderName } from './useReaderName';
 
 interface ReportMenuProps {
   reader: Reader;

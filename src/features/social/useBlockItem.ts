@@ -2,23 +2,22 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuItem, useConfirm } from '@/components';
+import { useReaderName } from '@/features/common/useReaderName';
 import { useApi } from '@/runtime/hooks';
 
 import type { Reader } from './queries';
-import { useReaderName } from './useReaderName';
 import { useSocialMutation } from './useSocialMutation';
 
-/** The menu item that blocks `reader` after a question. */
+/** The menu item that blocks `reader` after confirmation. */
 export function useBlockItem(reader: Reader, onBlocked?: () => void): MenuItem {
   const { t } = useTranslation('social');
   const api = useApi();
   const confirm = useConfirm();
   const name = useReaderName(reader);
-  const block = useSocialMutation(async () => {
-    await api.put('/api/v1/blocks/{userId}', { path: { userId: reader.id } });
-    onBlocked?.();
-    return t('block.done', { name });
-  });
+  const block = useSocialMutation(
+    () => api.put('/api/v1/blocks/{userId}', { path: { userId: reader.id } }),
+    { message: t('block.done', { name }), onSuccess: () => onBlocked?.() },
+  );
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await confirm({

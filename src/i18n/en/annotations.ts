@@ -14,8 +14,8 @@ export default {
   copied: 'Text copied',
   deleted: 'Annotation deleted',
   removed: 'This annotation was deleted',
-  count_one: '{{value}} annotation',
-  count_other: '{{value}} annotations',
+  count_one: '{{count, number}} annotation',
+  count_other: '{{count, number}} annotations',
   list: {
     search: 'Search annotations',
     menu: 'Import and export',
@@ -34,13 +34,13 @@ export default {
   export: {
     action: 'Export as Markdown',
     description_one: 'The text of the annotation shown',
-    description_other: 'The text of the {{value}} annotations shown',
+    description_other: 'The text of the {{count, number}} annotations shown',
     fileName: 'Pacemark annotations.md',
   },
   bookTab: {
     emptyTitle: 'Nothing marked yet',
     emptyMessage: 'Save a line you love, a note, a theory or a question.',
-    seeAll: 'See all {{value}}',
+    seeAll: 'See all {{count, number}}',
     search: 'Search and export',
   },
   quoteOfTheDay: {

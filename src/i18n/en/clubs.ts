@@ -2,8 +2,8 @@ export default {
   public: 'Public club',
   private: 'Private club',
   admin: 'Admin',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
+  memberCount_one: '{{count, number}} member',
+  memberCount_other: '{{count, number}} members',
   dateRange: '{{start}} to {{end}}',
   tooLong: 'Use at most {{limit, number}} characters.',
   errors: {
@@ -37,10 +37,7 @@ export default {
     confirm: 'Join this club',
     joined: 'Welcome to {{name}}',
   },
-  deadLink: {
-    title: 'No longer shared',
-    message: 'This link was turned off, or it isn’t quite right. Ask for a new one.',
-  },
+
   editor: {
     newTitle: 'New club',
     editTitle: 'Edit club',
@@ -112,7 +109,7 @@ export default {
     editTitle: 'Edit read',
     chooseBook: 'Choose a book',
     chooseHint: 'From your library or the catalog',
-    changeBook: 'Change',
+
     bookRequired: 'Choose the book to read.',
     catalogNote: 'If this book isn’t in the catalog yet, this lists it there, without your name.',
     start: 'Starts',

@@ -1,6 +1,6 @@
 export default {
-  count_one: '{{value}} review',
-  count_other: '{{value}} reviews',
+  count_one: '{{count, number}} review',
+  count_other: '{{count, number}} reviews',
   summaryLabel: 'Rated {{average}} out of 5 · {{reviews}}',
   emptyTitle: 'No reviews yet',
   emptyMessage: 'Be the first to tell other readers what you thought.',

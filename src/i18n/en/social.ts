@@ -14,8 +14,8 @@ export default {
     review: 'Reviewed',
     emptyTitle: 'Your feed is quiet',
     emptyMessage: 'Follow a few readers to see what they start, finish and review.',
-    requests_one: '{{count}} reader wants to follow you',
-    requests_other: '{{count}} readers want to follow you',
+    requests_one: '{{count, number}} reader wants to follow you',
+    requests_other: '{{count, number}} readers want to follow you',
   },
   search: {
     title: 'Find readers',

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -16,12 +15,11 @@ import {
 import { ClubsAtRisk } from '@/features/account/ClubsAtRisk';
 import { DeletionSummary } from '@/features/account/DeletionSummary';
 import { useClubsAtRisk, useDeleteAccount } from '@/features/account/useAccountDeletion';
-import { useErrorMessage } from '@/features/common/useErrorMessage';
+import { QueryErrorBanner } from '@/features/common/QueryErrorBanner';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('account');
   const clubs = useClubsAtRisk();
   const deletion = useDeleteAccount();
 
@@ -39,14 +37,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       }
     >
       <ScrollContent>
-        {clubs.isError && (
-          <Banner
-            tone="warning"
-            icon={CloudOff}
-            message={getErrorMessage(clubs.error)}
-            action={{ label: t('common:actions.retry'), onPress: () => void clubs.refetch() }}
-          />
-        )}
+        {clubs.isError && <QueryErrorBanner query={clubs} />}
         <Banner
           tone="error"
           icon={TriangleAlert}

@@ -21,14 +21,12 @@ import { AnnotationListMenu } from '@/features/annotations/AnnotationListMenu';
 import { AnnotationsEmptyState } from '@/features/annotations/AnnotationsEmptyState';
 import { DraftBanner } from '@/features/annotations/DraftBanner';
 import { useAnnotationMenu } from '@/features/annotations/useAnnotationMenu';
-import { useFormat } from '@/i18n/format';
 import { useLibrary } from '@/runtime/hooks';
 import type { ScreenProps } from '@/screens/ScreenProps';
 import { spacing } from '@/theme';
 
 export function AnnotationsScreen({ route, navigation }: ScreenProps<'Annotations'>): ReactNode {
   const { t } = useTranslation('annotations');
-  const format = useFormat();
   const { menu, openMenu } = useAnnotationMenu();
   const annotations = useLibrary((data) => data.annotations);
   const books = useLibrary((data) => data.books);
@@ -46,9 +44,7 @@ export function AnnotationsScreen({ route, navigation }: ScreenProps<'Annotation
     <Column gap="sm">
       <DraftBanner />
       {hasAnnotations && <AnnotationFilters filter={filter} onChange={setFilter} />}
-      {count > 0 && (
-        <Text variant="caption">{t('count', { count, value: format.formatNumber(count) })}</Text>
-      )}
+      {count > 0 && <Text variant="caption">{t('count', { count })}</Text>}
     </Column>
   );
   const noMatch = (

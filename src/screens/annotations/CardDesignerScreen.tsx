@@ -2,9 +2,10 @@ import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Button, EmptyState, Screen, ScrollContent } from '@/components';
+import { Button } from '@/components';
 import { RemovedAnnotationScreen } from '@/features/annotations/RemovedAnnotationScreen';
 import { CardDesigner } from '@/features/cards/CardDesigner';
+import { MessageScreen } from '@/features/common/MessageScreen';
 import { useBook, useLibrary } from '@/runtime/hooks';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
@@ -19,16 +20,17 @@ export function CardDesignerScreen({ route, navigation }: ScreenProps<'CardDesig
   }
   if (annotation.text === '') {
     return (
-      <Screen header={<BackHeader title={t('title')} />}>
-        <ScrollContent>
-          <EmptyState icon={Palette} title={t('noTextTitle')} message={t('noTextMessage')}>
-            <Button
-              label={t('addText')}
-              onPress={() => navigation.navigate('AnnotationEditor', { annotationId })}
-            />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
+      <MessageScreen
+        headerTitle={t('title')}
+        icon={Palette}
+        title={t('noTextTitle')}
+        message={t('noTextMessage')}
+      >
+        <Button
+          label={t('addText')}
+          onPress={() => navigation.navigate('AnnotationEditor', { annotationId })}
+        />
+      </MessageScreen>
     );
   }
   return <CardDesigner annotation={annotation} book={book} />;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BackHeader,
   EmptyState,
+  HeaderStack,
   ListGroup,
   ListRow,
   Screen,
@@ -18,7 +19,6 @@ import { CatalogResults } from '@/features/catalog/CatalogResults';
 import { MAX_QUERY_LENGTH, useCatalogSearch } from '@/features/catalog/useCatalogSearch';
 import { QueryView } from '@/features/common/QueryView';
 import type { ScreenProps } from '@/screens/ScreenProps';
-import { spacing } from '@/theme';
 
 export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode {
   const { t } = useTranslation('catalog');
@@ -30,7 +30,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode
   return (
     <Screen
       header={
-        <>
+        <HeaderStack>
           <BackHeader title={t('add.title')} />
           <SearchField
             label={t('add.search')}
@@ -38,13 +38,10 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>): ReactNode
             value={text}
             onChangeText={setText}
           />
-        </>
+        </HeaderStack>
       }
     >
-      <ScrollContent
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingTop: spacing.lg }}
-      >
+      <ScrollContent keyboardDismissMode="on-drag">
         <ListGroup>
           <ListRow
             icon={PenLine}

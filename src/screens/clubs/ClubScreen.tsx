@@ -13,8 +13,9 @@ import { ClubMenu } from '@/features/clubs/ClubMenu';
 import { ClubPaceTab } from '@/features/clubs/ClubPaceTab';
 import { type Club, useClub, useClubUpdates } from '@/features/clubs/clubQueries';
 import { ClubShareSheet } from '@/features/clubs/ClubShareSheet';
-import { PendingScreen } from '@/features/clubs/ClubStates';
+import { ClubSkeleton } from '@/features/clubs/ClubSkeleton';
 import { useClubText } from '@/features/clubs/useClubText';
+import { PendingScreen } from '@/features/common/PendingScreen';
 import { useSheet } from '@/features/common/useSheet';
 import { PollList } from '@/features/polls/PollList';
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -67,7 +68,7 @@ function ClubDetail({ club, initialTab }: { club: Club; initialTab?: ClubTab }):
       {(isAdmin || club.isPublic) && (
         <IconButton icon={Share} label={t('share.title')} onPress={shareSheet.open} />
       )}
-      <ClubMenu club={club} onHandOver={() => setSelectedTab('members')} />
+      <ClubMenu club={club} onLastAdminError={() => setSelectedTab('members')} />
     </>
   );
   const header = (
@@ -107,7 +108,7 @@ export function ClubScreen({ route }: ScreenProps<'Club'>): ReactNode {
   return query.isSuccess ? (
     <ClubDetail club={query.data} initialTab={tab} />
   ) : (
-    <PendingScreen query={query} />
+    <PendingScreen query={query} skeleton={<ClubSkeleton />} />
   );
 }
 

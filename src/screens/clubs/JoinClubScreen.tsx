@@ -9,13 +9,19 @@ import { BackHeader, Button, IconButton, Screen, ScrollContent } from '@/compone
 import type { ClubLink } from '@/domain/clubs/links';
 import { ClubPreview } from '@/features/clubs/ClubPreview';
 import { CLUBS_KEY, type ClubSummary } from '@/features/clubs/clubQueries';
-import { PendingLinkScreen } from '@/features/clubs/ClubStates';
+import { ClubSkeleton } from '@/features/clubs/ClubSkeleton';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
+import { PendingScreen } from '@/features/common/PendingScreen';
 import { useSheet } from '@/features/common/useSheet';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { useApi } from '@/runtime/hooks';
 
-function sendLink(api: ApiClient, method: 'get' | 'post', link: ClubLink): Promise<ClubSummary> {
+function sendLinkRequest(
+  api: ApiClient,
+  method: 'get' | 'post',
+  link: ClubLink,
+): Promise<ClubSummary> {
   if ('slug' in link) {
     const route = '/api/v1/public-clubs/{slug}';
     return method === 'get' ? api.get(route, { path: link }) : api.post(route, { path: link });
@@ -33,12 +39,12 @@ export function JoinClubScreen({ route }: { route: { params: ClubLink } }): Reac
   const reportSheet = useSheet();
   const query = useQuery({
     queryKey: [CLUBS_KEY, 'link', link],
-    queryFn: () => sendLink(api, 'get', link),
+    queryFn: () => sendLinkRequest(api, 'get', link),
     // The link can be revoked between visits, so its answer is never reused.
     gcTime: 0,
   });
   const club = query.isSuccess ? query.data : undefined;
-  const join = useClubMutation(() => sendLink(api, 'post', link), {
+  const join = useClubMutation(() => sendLinkRequest(api, 'post', link), {
     message: club && t('join.joined', { name: club.name }),
   });
 
@@ -50,7 +56,9 @@ export function JoinClubScreen({ route }: { route: { params: ClubLink } }): Reac
   }, [navigation, joinedClubId]);
 
   if (!club || joinedClubId !== null) {
-    return <PendingLinkScreen query={query} />;
+    return (
+      <PendingScreen query={query} skeleton={<ClubSkeleton />} notFoundState={<NotSharedState />} />
+    );
   }
   const reportButton = club.isPublic && (
     <IconButton icon={Flag} label={t('menu.report')} onPress={reportSheet.open} />

@@ -9,13 +9,13 @@ import {
   BackHeader,
   Button,
   Column,
+  FieldError,
   FormField,
   ListGroup,
   Screen,
   ScrollContent,
 } from '@/components';
 import { addDays } from '@/domain/dates';
-import { FieldError } from '@/features/clubs/FieldError';
 import { useClubMutation } from '@/features/clubs/useClubMutation';
 import { useDateLimits } from '@/features/clubs/useDateLimits';
 import { DateRow, TimeRow } from '@/features/common/PickerRow';

@@ -4,9 +4,11 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/apiError';
-import { BackHeader, EmptyState, Screen, ScrollContent } from '@/components';
 import { refreshClubs } from '@/features/clubs/clubQueries';
-import { PendingLinkScreen } from '@/features/clubs/ClubStates';
+import { MessageScreen } from '@/features/common/MessageScreen';
+import { PendingScreen } from '@/features/common/PendingScreen';
+import { PollSkeleton } from '@/features/polls/PollSkeleton';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { useAccount } from '@/runtime/hooks';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
@@ -31,18 +33,16 @@ export function PollLinkScreen({ route, navigation }: ScreenProps<'PollLink'>): 
   }, [navigation, queryClient, pollId]);
 
   if (!hasErrorCode(query.error, 'members_only')) {
-    return <PendingLinkScreen query={query} />;
+    return (
+      <PendingScreen query={query} skeleton={<PollSkeleton />} notFoundState={<NotSharedState />} />
+    );
   }
   return (
-    <Screen header={<BackHeader />}>
-      <ScrollContent>
-        <EmptyState
-          icon={Users}
-          tone="info"
-          title={t('link.membersOnlyTitle')}
-          message={t('link.membersOnlyMessage')}
-        />
-      </ScrollContent>
-    </Screen>
+    <MessageScreen
+      icon={Users}
+      tone="info"
+      title={t('link.membersOnlyTitle')}
+      message={t('link.membersOnlyMessage')}
+    />
   );
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader, Screen } from '@/components';
-import { RefreshableContent } from '@/features/clubs/ClubStates';
+import { RefreshableContent } from '@/features/clubs/RefreshableContent';
 import { QueryView } from '@/features/common/QueryView';
 import { PollCard } from '@/features/polls/PollCard';
 import { PollLinkSection } from '@/features/polls/PollLinkSection';
-import { PollSkeleton } from '@/features/polls/PollList';
 import { PollMenu } from '@/features/polls/PollMenu';
 import { usePoll } from '@/features/polls/pollQueries';
+import { PollSkeleton } from '@/features/polls/PollSkeleton';
 import type { ScreenProps } from '@/screens/ScreenProps';
 
 export function PollScreen({ route }: ScreenProps<'Poll'>): ReactNode {

@@ -2,12 +2,11 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconButton, Screen, SegmentedControl, TabHeader } from '@/components';
+import { HeaderStack, IconButton, Screen, SegmentedControl, TabHeader } from '@/components';
 import { ClubList } from '@/features/clubs/ClubList';
 import { PollList } from '@/features/polls/PollList';
 import { Feed } from '@/features/social/Feed';
 import type { TabScreenProps } from '@/screens/ScreenProps';
-import { spacing } from '@/theme';
 
 const SECTIONS = { feed: Feed, clubs: ClubList, polls: PollList };
 const SECTION_NAMES = ['feed', 'clubs', 'polls'] as const;
@@ -20,7 +19,7 @@ export function CommunityScreen({ route, navigation }: TabScreenProps<'Community
   return (
     <Screen
       header={
-        <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
+        <HeaderStack>
           <TabHeader
             caption={t('community.caption')}
             title={t('tabs.community')}
@@ -37,7 +36,7 @@ export function CommunityScreen({ route, navigation }: TabScreenProps<'Community
             value={section}
             onChange={(value) => navigation.setParams({ section: value })}
           />
-        </Column>
+        </HeaderStack>
       }
     >
       <SectionContent />

@@ -20,6 +20,7 @@ import {
   Text,
 } from '@/components';
 import { QueryError } from '@/features/common/QueryView';
+import { useRefreshState } from '@/features/common/useRefreshState';
 import { useSheet } from '@/features/common/useSheet';
 import { ListedLinkSheet } from '@/features/sharing/ListedLinkSheet';
 import { type ListedLink, useListedLinks } from '@/features/sharing/useListedLinks';
@@ -38,14 +39,9 @@ export function ActiveLinksScreen({ navigation }: ScreenProps<'ActiveLinks'>): R
   const { links, queries } = useListedLinks();
   const sheet = useSheet();
   const [selectedLink, setSelectedLink] = useState<ListedLink | null>(null);
-  const [isRefreshing, setRefreshing] = useState(false);
+  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
+  const refreshState = useRefreshState(refetch);
   const failedQuery = queries.find((query) => query.isError);
-
-  async function refresh(): Promise<void> {
-    setRefreshing(true);
-    await Promise.all(queries.map((query) => query.refetch()));
-    setRefreshing(false);
-  }
 
   function openLink(link: ListedLink): void {
     setSelectedLink(link);
@@ -58,8 +54,7 @@ export function ActiveLinksScreen({ navigation }: ScreenProps<'ActiveLinks'>): R
         <ListContent
           data={links}
           keyExtractor={(link) => link.url}
-          refreshing={isRefreshing}
-          onRefresh={refresh}
+          {...refreshState}
           ListHeaderComponent={
             links.length > 0 ? <Text color="textMuted">{t('links.introduction')}</Text> : null
           }
@@ -86,7 +81,7 @@ export function ActiveLinksScreen({ navigation }: ScreenProps<'ActiveLinks'>): R
       ) : (
         <ScrollContent>
           {failedQuery ? (
-            <QueryError query={{ ...failedQuery, refetch: refresh }} />
+            <QueryError query={{ ...failedQuery, refetch }} />
           ) : (
             <SkeletonList leading="avatar" />
           )}

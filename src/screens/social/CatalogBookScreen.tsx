@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/apiError';
-import { BackHeader, IconButton, Screen, ScrollContent } from '@/components';
+import { BackHeader, IconButton, Screen } from '@/components';
 import { BookBackdrop } from '@/features/book/BookHero';
-import { QueryError } from '@/features/common/QueryView';
+import { PendingScreen } from '@/features/common/PendingScreen';
 import { useSheet } from '@/features/common/useSheet';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { CatalogEntryView } from '@/features/reviews/CatalogEntryView';
@@ -22,14 +22,10 @@ export function CatalogBookScreen({ route }: ScreenProps<'CatalogBook'>): ReactN
   const entry = query.data?.catalogBook;
 
   if (!query.isSuccess || !entry) {
-    const error = query.error ?? new ApiError('not_found', `Entry ${catalogBookId} is unlisted.`);
-    return (
-      <Screen header={<BackHeader />}>
-        <ScrollContent>
-          {query.isPending ? <BookHeadingSkeleton /> : <QueryError query={{ ...query, error }} />}
-        </ScrollContent>
-      </Screen>
-    );
+    const error = query.isSuccess
+      ? new ApiError('not_found', `Catalog entry ${catalogBookId} is unlisted.`)
+      : query.error;
+    return <PendingScreen query={{ ...query, error }} skeleton={<BookHeadingSkeleton />} />;
   }
   const reportButton = (
     <IconButton icon={Flag} label={t('title.catalogBook')} onPress={reportSheet.open} />

@@ -2,14 +2,21 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Button, Column, EmptyState, Screen, SearchField, Text } from '@/components';
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  HeaderStack,
+  Screen,
+  SearchField,
+  Text,
+} from '@/components';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/domain/limits';
 import { useDebouncedValue } from '@/features/common/useDebouncedValue';
 import { useReaderSearch } from '@/features/social/queries';
 import { FollowActions } from '@/features/social/ReaderActions';
 import { ReaderList } from '@/features/social/ReaderList';
 import type { ScreenProps } from '@/screens/ScreenProps';
-import { spacing } from '@/theme';
 
 export function FindReadersScreen({ navigation }: ScreenProps<'FindReaders'>): ReactNode {
   const { t } = useTranslation('social');
@@ -24,7 +31,7 @@ export function FindReadersScreen({ navigation }: ScreenProps<'FindReaders'>): R
   return (
     <Screen
       header={
-        <Column gap="sm" style={{ paddingBottom: spacing.md }}>
+        <HeaderStack>
           <BackHeader title={t('search.title')} />
           <SearchField
             label={t('search.field')}
@@ -32,7 +39,7 @@ export function FindReadersScreen({ navigation }: ScreenProps<'FindReaders'>): R
             value={text}
             onChangeText={setText}
           />
-        </Column>
+        </HeaderStack>
       }
     >
       <ReaderList

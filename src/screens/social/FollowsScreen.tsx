@@ -2,12 +2,18 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Button, Column, EmptyState, Screen, SegmentedControl } from '@/components';
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  HeaderStack,
+  Screen,
+  SegmentedControl,
+} from '@/components';
 import { useReaderList } from '@/features/social/queries';
 import { FollowActions, FollowerActions, RequestActions } from '@/features/social/ReaderActions';
 import { ReaderList } from '@/features/social/ReaderList';
 import type { ScreenProps } from '@/screens/ScreenProps';
-import { spacing } from '@/theme';
 
 const LISTS = ['followers', 'following', 'requests'] as const;
 export type FollowList = (typeof LISTS)[number];
@@ -25,14 +31,14 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>): Re
   return (
     <Screen
       header={
-        <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
+        <HeaderStack>
           <BackHeader title={t('lists.title')} />
           <SegmentedControl
             options={LISTS.map((value) => ({ value, label: t(`lists.${value}`) }))}
             value={list}
             onChange={setList}
           />
-        </Column>
+        </HeaderStack>
       }
     >
       <ReaderList

@@ -4,13 +4,19 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { BackHeader, Banner, Column, Screen, ScrollContent, SegmentedControl } from '@/components';
+import {
+  BackHeader,
+  Banner,
+  HeaderStack,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+} from '@/components';
 import { QueryError } from '@/features/common/QueryView';
 import { ProfileSkeleton } from '@/features/social/ProfileHeader';
 import { ProfileView } from '@/features/social/ProfileView';
 import { type Audience, SOCIAL_KEY, useReaderProfile } from '@/features/social/queries';
 import { useAccount } from '@/runtime/hooks';
-import { spacing } from '@/theme';
 
 const AUDIENCES = ['followers', 'public'] as const;
 
@@ -28,7 +34,7 @@ export function ProfilePreviewScreen(): ReactNode {
   }, [queryClient, userId, lastSyncedAt]);
 
   const header = (
-    <Column gap="sm" style={{ paddingBottom: spacing.md }}>
+    <HeaderStack>
       <BackHeader title={t('reader.previewTitle')} />
       <SegmentedControl
         options={AUDIENCES.map((value) => ({ value, label: t(`reader.audiences.${value}`) }))}
@@ -38,7 +44,7 @@ export function ProfilePreviewScreen(): ReactNode {
       {pendingCount > 0 && query.isSuccess && (
         <Banner tone="warning" icon={Clock} message={t('reader.previewPending')} />
       )}
-    </Column>
+    </HeaderStack>
   );
   return (
     <Screen header={header}>

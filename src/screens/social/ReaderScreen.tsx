@@ -2,9 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/apiError';
 import { EmptyState } from '@/components';
-import { QueryError } from '@/features/common/QueryView';
 import { useReaderProfile } from '@/features/social/queries';
 import { ReaderPage } from '@/features/social/ReaderPage';
 import type { ScreenProps } from '@/screens/ScreenProps';
@@ -12,15 +10,13 @@ import type { ScreenProps } from '@/screens/ScreenProps';
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const { t } = useTranslation('social');
   const query = useReaderProfile({ userId: route.params.userId });
-  const errorState = hasErrorCode(query.error, 'not_found') ? (
+  const hiddenState = (
     <EmptyState
       icon={Lock}
       tone="neutral"
       title={t('reader.hiddenTitle')}
       message={t('reader.hiddenMessage')}
     />
-  ) : (
-    <QueryError query={query} />
   );
-  return <ReaderPage query={query} errorState={errorState} />;
+  return <ReaderPage query={query} notFoundState={hiddenState} />;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Screen, ScrollContent, Skeleton, SkeletonBlock } from '@/components';
+import { Skeleton, SkeletonBlock } from '@/components';
 import type { Book } from '@/domain/records';
-import { QueryError } from '@/features/common/QueryView';
+import { PendingScreen } from '@/features/common/PendingScreen';
 import { RemovedBookScreen } from '@/features/common/RemovedBookScreen';
 import { ReviewForm } from '@/features/reviews/ReviewForm';
 import { useEntryRatings } from '@/features/reviews/useEntryRatings';
@@ -20,21 +20,14 @@ function ReviewEditor({ book }: { book: Book }): ReactNode {
   if (query.data) {
     return <ReviewForm book={book} ratings={query.data} />;
   }
-  return (
-    <Screen header={<BackHeader title={t('editor.title')} />}>
-      <ScrollContent>
-        {query.isError ? (
-          <QueryError query={query} />
-        ) : (
-          <Skeleton>
-            {SKELETON_HEIGHTS.map((height) => (
-              <SkeletonBlock key={height} height={height} radius={radii.tile} />
-            ))}
-          </Skeleton>
-        )}
-      </ScrollContent>
-    </Screen>
+  const skeleton = (
+    <Skeleton>
+      {SKELETON_HEIGHTS.map((height) => (
+        <SkeletonBlock key={height} height={height} radius={radii.tile} />
+      ))}
+    </Skeleton>
   );
+  return <PendingScreen title={t('editor.title')} query={query} skeleton={skeleton} />;
 }
 
 export function ReviewEditorScreen({ route }: ScreenProps<'ReviewEditor'>): ReactNode {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader, Card, Row, Screen, ScrollContent, Text } from '@/components';
 import { BookBackdrop } from '@/features/book/BookHero';
 import { StatusBadge } from '@/features/common/BookRow';
+import { QueryError } from '@/features/common/QueryView';
 import { AddToLibraryButton } from '@/features/sharing/AddToLibraryButton';
 import { BookHeading, BookHeadingSkeleton } from '@/features/sharing/BookHeading';
-import { LinkError } from '@/features/sharing/LinkError';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { SeeReviewsRow } from '@/features/sharing/SeeReviewsRow';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useSharedBook } from '@/features/sharing/useSharedItems';
@@ -57,7 +58,7 @@ export function SharedBookScreen({ route }: ScreenProps<'SharedBook'>): ReactNod
     >
       <ScrollContent>
         {query.isPending && <BookHeadingSkeleton />}
-        {query.isError && <LinkError query={query} />}
+        {query.isError && <QueryError query={query} notFoundState={<NotSharedState />} />}
         {book && (
           <>
             <BookHeading book={book} coverUri={book.coverMediaId ? coverUri : undefined} />

@@ -10,9 +10,10 @@ import {
   SkeletonBlock,
 } from '@/components';
 import { BookRow } from '@/features/common/BookRow';
+import { QueryError } from '@/features/common/QueryView';
 import { AddToLibraryButton } from '@/features/sharing/AddToLibraryButton';
 import { CardImage } from '@/features/sharing/CardImage';
-import { LinkError } from '@/features/sharing/LinkError';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { SeeReviewsRow } from '@/features/sharing/SeeReviewsRow';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
 import { useSharedCard } from '@/features/sharing/useSharedItems';
@@ -37,7 +38,7 @@ export function SharedCardScreen({ route }: ScreenProps<'SharedCard'>): ReactNod
             <SkeletonBlock height={76} radius={radii.card} />
           </Skeleton>
         )}
-        {query.isError && <LinkError query={query} />}
+        {query.isError && <QueryError query={query} notFoundState={<NotSharedState />} />}
         {card && (
           <>
             <CardImage

@@ -5,12 +5,12 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, ListGroup, ListRow, Text } from '@/components';
-import { getExcerpt } from '@/features/annotations/appearance';
+import { Button, Column, FieldError, ListGroup, ListRow, Text } from '@/components';
 import { BookPickerSheet } from '@/features/common/BookPickerSheet';
 import { BookRow } from '@/features/common/BookRow';
 import { useBook } from '@/runtime/hooks';
 
+import { getExcerpt } from '../getExcerpt';
 import { type AnnotationForm, setField } from './useAnnotationForm';
 
 interface BookFieldProps {
@@ -56,11 +56,7 @@ export function BookField({ form, isReadOnly, isInitiallyOpen }: BookFieldProps)
           <ListRow icon={BookOpen} title={t('editor.chooseBook')} onPress={openPicker} />
         )}
       </ListGroup>
-      {fieldState.error && (
-        <Text variant="small" color="error" role="alert">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <BookPickerSheet
         // Several shared texts stack their editors, and only the top one may show a sheet.
         isOpen={isOpen && isFocused}

@@ -9,15 +9,15 @@ import {
   hasContent,
   saveDraft,
 } from '@/domain/annotations/draft';
-import { useDeleteAnnotation } from '@/features/annotations/useDeleteAnnotation';
 import { useCommit } from '@/features/common/useCommit';
 import { useDiscardGuard } from '@/features/common/useDiscardGuard';
 import { type Recorder, useRecorder } from '@/features/media/useRecorder';
 
+import { useDeleteAnnotation } from '../useDeleteAnnotation';
 import { type AnnotationForm, setField, useAnnotationForm } from './useAnnotationForm';
 import { useDraftPersistence } from './useDraftPersistence';
 
-export interface AnnotationEditorState {
+interface AnnotationEditorState {
   form: AnnotationForm;
   values: AnnotationValues;
   recorder: Recorder;

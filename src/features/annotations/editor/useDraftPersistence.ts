@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { AnnotationDraft } from '@/domain/annotations/draft';
-import { useDraftStore } from '@/features/annotations/useDraftStore';
 import { useServices } from '@/runtime/hooks';
+
+import { useDraftStore } from '../useDraftStore';
 
 const SAVE_DELAY_MS = 400;
 
@@ -11,7 +12,7 @@ const ignoreFailure = () => undefined;
 
 /**
  * Stores a changed draft after each pause in typing, and at once when an attachment changes or the
- * app leaves the foreground. `closeDraft` removes it for good, after a save or a discard.
+ * app leaves the foreground. `closeDraft` removes it permanently, after a save or a discard.
  */
 export function useDraftPersistence(
   draft: AnnotationDraft,

@@ -5,10 +5,11 @@ import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { getCoverDesign, MotifShapes } from '@/components';
 import { fonts } from '@/theme';
 
-import { CardCover } from '@/features/cards/CardCover';
-import { CARD_SIZES, type TemplateProps } from '@/features/cards/cardDesign';
-import { CardText } from '@/features/cards/CardText';
-import { FittedText } from '@/features/cards/FittedText';
+import { CardCover } from '../CardCover';
+import { CardCredits } from '../CardCredits';
+import { CARD_SIZES, type TemplateProps } from '../cardDesign';
+import { CardText } from '../CardText';
+import { FittedText } from '../FittedText';
 
 /** The lower half of a generated cover, which holds its motif. */
 const MOTIF_VIEW_BOX = '0 150 200 150';
@@ -52,14 +53,13 @@ export function CoverTemplate(props: TemplateProps): ReactNode {
       />
       <View style={styles.footer}>
         <CardCover book={book} width={isStory ? 104 : 72} />
-        <View style={styles.credits}>
-          <CardText color={colors.text} numberOfLines={2} style={styles.title}>
-            {book.title}
-          </CardText>
-          <CardText color={colors.text} numberOfLines={2} style={styles.author}>
-            {[book.authors.join(', '), pageLabel].filter(Boolean).join(' · ')}
-          </CardText>
-        </View>
+        <CardCredits
+          book={book}
+          pageLabel={pageLabel}
+          color={colors.text}
+          authorLineCount={2}
+          styles={styles}
+        />
       </View>
     </View>
   );

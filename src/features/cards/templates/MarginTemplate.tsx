@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { fonts } from '@/theme';
 
-import { CardCover } from '@/features/cards/CardCover';
-import type { TemplateProps } from '@/features/cards/cardDesign';
-import { CardText } from '@/features/cards/CardText';
-import { FittedText } from '@/features/cards/FittedText';
+import { CardCover } from '../CardCover';
+import { CardCredits } from '../CardCredits';
+import type { TemplateProps } from '../cardDesign';
+import { CardText } from '../CardText';
+import { FittedText } from '../FittedText';
 
 /** A highlighted passage, with its page and cover in a ruled margin. */
 export function MarginTemplate(props: TemplateProps): ReactNode {
@@ -36,14 +37,7 @@ export function MarginTemplate(props: TemplateProps): ReactNode {
           style={styles.text}
           onTruncate={onTruncate}
         />
-        <View style={styles.credits}>
-          <CardText color={colors.text} numberOfLines={2} style={styles.title}>
-            {book.title}
-          </CardText>
-          <CardText color={colors.text} numberOfLines={1} style={styles.author}>
-            {book.authors.join(', ')}
-          </CardText>
-        </View>
+        <CardCredits book={book} color={colors.text} authorLineCount={1} styles={styles} />
       </View>
     </View>
   );

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { fonts } from '@/theme';
 
-import { CardCover } from '@/features/cards/CardCover';
-import type { TemplateProps } from '@/features/cards/cardDesign';
-import { CardText } from '@/features/cards/CardText';
-import { FittedText } from '@/features/cards/FittedText';
+import { CardCover } from '../CardCover';
+import { CardCredits } from '../CardCredits';
+import type { TemplateProps } from '../cardDesign';
+import { CardText } from '../CardText';
+import { FittedText } from '../FittedText';
 
 /** A centred bookplate in a double frame. */
 export function PaperTemplate(props: TemplateProps): ReactNode {
@@ -36,14 +37,14 @@ export function PaperTemplate(props: TemplateProps): ReactNode {
           <View style={[styles.diamond, fill]} />
           <View style={[styles.rule, fill]} />
         </View>
-        <View style={styles.credits}>
-          <CardText color={colors.text} numberOfLines={2} style={styles.title}>
-            {book.title}
-          </CardText>
-          <CardText color={colors.accent} numberOfLines={2} style={styles.smallCapitals}>
-            {[book.authors.join(', '), pageLabel].filter(Boolean).join(' · ')}
-          </CardText>
-        </View>
+        <CardCredits
+          book={book}
+          pageLabel={pageLabel}
+          color={colors.text}
+          authorColor={colors.accent}
+          authorLineCount={2}
+          styles={{ ...styles, author: styles.smallCapitals }}
+        />
       </View>
     </View>
   );

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { fonts } from '@/theme';
 
-import { CardCover } from '@/features/cards/CardCover';
-import type { TemplateProps } from '@/features/cards/cardDesign';
-import { CardText } from '@/features/cards/CardText';
-import { FittedText } from '@/features/cards/FittedText';
+import { CardCover } from '../CardCover';
+import { CardCredits } from '../CardCredits';
+import type { TemplateProps } from '../cardDesign';
+import { CardText } from '../CardText';
+import { FittedText } from '../FittedText';
 
 /** Large type from edge to edge, over a solid band with a tilted cover. */
 export function PosterTemplate(props: TemplateProps): ReactNode {
@@ -30,14 +31,13 @@ export function PosterTemplate(props: TemplateProps): ReactNode {
         />
       </View>
       <View style={[styles.band, isStory && styles.storyBand, { backgroundColor: colors.text }]}>
-        <View style={styles.credits}>
-          <CardText color={colors.background} numberOfLines={2} style={styles.title}>
-            {book.title}
-          </CardText>
-          <CardText color={colors.background} numberOfLines={1} style={styles.label}>
-            {[book.authors.join(', '), pageLabel].filter(Boolean).join(' · ')}
-          </CardText>
-        </View>
+        <CardCredits
+          book={book}
+          pageLabel={pageLabel}
+          color={colors.background}
+          authorLineCount={1}
+          styles={{ ...styles, author: styles.label }}
+        />
         <CardCover book={book} width={isStory ? 120 : 80} style={styles.cover} />
       </View>
     </>

@@ -9,7 +9,7 @@ import { type MenuItem, MenuSheet, type SheetControl } from '@/components';
 
 import type { LibraryImport } from './useLibraryImport';
 
-/** The ways back from a file that has been read. */
+/** Changes the file, or how it is parsed. */
 export function ChangeFileSheet({
   flow,
   ...sheet

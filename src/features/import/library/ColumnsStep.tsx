@@ -7,7 +7,8 @@ import { createExcerpt } from '@/domain/import/parseRows';
 import { ASSIGNABLE_FIELDS } from '@/domain/import/sources';
 import { useSheet } from '@/features/common/useSheet';
 
-import { ImportFrame, StepHeading } from '../ImportFrame';
+import { ImportFrame } from '../ImportFrame';
+import { StepHeading } from '../StepHeading';
 import type { MappedTable } from './useLibraryImport';
 
 const SAMPLE_ROW_COUNT = 50;

@@ -7,7 +7,8 @@ import type { DateOrder } from '@/domain/import/cells/dates';
 import type { AmbiguousDate } from '@/domain/import/refusal';
 import { useFormat } from '@/i18n/format';
 
-import { ImportFrame, StepHeading } from '../ImportFrame';
+import { ImportFrame } from '../ImportFrame';
+import { StepHeading } from '../StepHeading';
 
 const DATE_ORDERS: DateOrder[] = ['dmy', 'mdy'];
 

@@ -2,30 +2,20 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Column,
-  ListContent,
-  ListItemFrame,
-  SegmentedControl,
-  Text,
-} from '@/components';
+import { Banner, Column, ListContent, ListItemFrame, SegmentedControl, Text } from '@/components';
 import type { Candidate, Duplicate, ShelfStatuses } from '@/domain/import/buildPreview';
 import { getStatusFields } from '@/domain/import/createImportedBook';
 import type { SkippedRow, Warning } from '@/domain/import/rows';
-import type { BookStatus } from '@/domain/records';
 
 import { CountTiles } from '../CountList';
-import { ImportFrame, StepHeading } from '../ImportFrame';
+import { PREVIEW_STATUSES, PreviewFrame } from '../PreviewFrame';
+import { StepHeading } from '../StepHeading';
 import { CandidateItem, DuplicateItem, SkippedItem, WarningItem } from './RowItems';
 import { ShelfMapping } from './ShelfMapping';
 import type { PreviewState } from './useLibraryImport';
 
 type Tab = 'new' | 'duplicates' | 'skipped' | 'warnings';
 type Item = Candidate | Duplicate | SkippedRow | Warning;
-
-const STATUSES: BookStatus[] = ['want', 'reading', 'finished'];
 
 interface PreviewStepProps {
   fileCard: ReactNode;
@@ -98,7 +88,7 @@ export function PreviewStep({
       />
       {count > 0 && (
         <CountTiles
-          counts={STATUSES.map((status) => ({
+          counts={PREVIEW_STATUSES.map((status) => ({
             label: t(`statuses.${status}`),
             count: selected.filter((book) => getStatusFields(book.status).status === status).length,
           }))}
@@ -136,15 +126,11 @@ export function PreviewStep({
   );
 
   return (
-    <ImportFrame
-      footer={
-        <Button
-          label={t('preview.submit', { count })}
-          disabled={count === 0}
-          isPending={isUpdating}
-          onPress={() => onSubmit(forcedRowNumbers)}
-        />
-      }
+    <PreviewFrame
+      submitLabel={t('preview.submit', { count })}
+      isEmpty={count === 0}
+      isUpdating={isUpdating}
+      onSubmit={() => onSubmit(forcedRowNumbers)}
     >
       <ListContent
         data={items}
@@ -156,6 +142,6 @@ export function PreviewStep({
           </ListItemFrame>
         )}
       />
-    </ImportFrame>
+    </PreviewFrame>
   );
 }

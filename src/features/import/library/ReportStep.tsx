@@ -6,7 +6,9 @@ import { Button, Column, ListContent, ListItemFrame, Section } from '@/component
 
 import { countLabels } from '../CountList';
 import { ImportFrame } from '../ImportFrame';
-import { ReportHeading, SkipReasons, UndoImportButton } from '../ReportParts';
+import { ReportHeading } from '../ReportHeading';
+import { SkipReasons } from '../SkipReasons';
+import { UndoImportButton } from '../UndoImportButton';
 import { PlanInvitation } from './PlanInvitation';
 import { DuplicateItem, SkippedItem } from './RowItems';
 import type { Report } from './useLibraryImport';

@@ -12,8 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, OptionCard, ScrollContent, Text } from '@/components';
 import { SOURCE_IDS, type SourceId } from '@/domain/import/sources';
 
-import { ImportFrame, StepHeading } from '../ImportFrame';
+import { ImportFrame } from '../ImportFrame';
 import { Instructions } from '../Instructions';
+import { StepHeading } from '../StepHeading';
 
 const ICONS: Record<SourceId, LucideIcon> = {
   goodreads: BookOpen,

@@ -51,7 +51,7 @@ export type Step =
   | PreviewState
   | { name: 'report'; report: Report };
 
-export interface DateAnswer {
+interface DateAnswer {
   example: AmbiguousDate;
   dateOrder: DateOrder;
 }

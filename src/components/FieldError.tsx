@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components';
+import { Text } from './Text';
 
-/** The error of a field that is not a text input. */
+/** Renders nothing without a `message`. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   return message ? (
     <Text variant="small" color="error" role="alert">

@@ -1,52 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import Pause from 'lucide-react-native/icons/pause';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Column, EmptyState, Section, useConfirm, useToast } from '@/components';
+import { Button, useConfirm, useToast } from '@/components';
 import { type ImportedRecords, undoImport } from '@/domain/import/undoImport';
 import { useCommit } from '@/features/common/useCommit';
 import { useAccount } from '@/runtime/hooks';
-
-import { type Count, CountList } from './CountList';
-import type { SaveOutcome } from './useSaveRecords';
-
-export function ReportHeading(props: {
-  outcome: SaveOutcome;
-  title: string;
-  message?: string;
-}): ReactNode {
-  const { outcome, title, message } = props;
-  const { t } = useTranslation('import');
-  const isComplete = outcome === 'complete';
-  return (
-    <Column>
-      <EmptyState
-        icon={isComplete ? Check : Pause}
-        tone={isComplete ? 'success' : 'warning'}
-        title={title}
-        message={message}
-      />
-      {!isComplete && (
-        <Banner
-          tone={outcome === 'failed' ? 'error' : 'warning'}
-          message={t(`report.${outcome}`)}
-        />
-      )}
-    </Column>
-  );
-}
-
-export function SkipReasons({ counts }: { counts: readonly Count[] }): ReactNode {
-  const { t } = useTranslation('import');
-  return (
-    counts.length > 0 && (
-      <Section title={t('report.reasons')}>
-        <CountList counts={counts} />
-      </Section>
-    )
-  );
-}
 
 export function UndoImportButton({
   imported,
@@ -62,7 +20,7 @@ export function UndoImportButton({
   const showToast = useToast();
   const [isPending, setPending] = useState(false);
 
-  async function undo(): Promise<void> {
+  async function confirmUndo(): Promise<void> {
     const question = {
       title: t('undo.title'),
       message: t('undo.message'),
@@ -91,7 +49,7 @@ export function UndoImportButton({
         variant="quiet"
         label={t('undo.action')}
         isPending={isPending}
-        onPress={undo}
+        onPress={confirmUndo}
       />
     )
   );
