@@ -11,6 +11,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@/components';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
@@ -52,6 +53,8 @@ export function BookHero({
   const { t } = useTranslation(['book', 'common']);
   const format = useFormat();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
   const isNew = useIsPending('book', book.id, 'createdAt');
   const isPending = useIsPending('book', book.id, 'visibility') && !isNew;
   const visibility = t(`visibility.${book.visibility}`);
@@ -59,9 +62,9 @@ export function BookHero({
   const caption = [book.genre, length].filter(Boolean).join(' · ');
 
   return (
-    <Row gap="lg" align="flex-end">
+    <Layout gap="lg" align={isLargeText ? 'stretch' : 'flex-end'}>
       <BookCover book={book} width={width < 360 ? 92 : 112} />
-      <Column fill gap="xs">
+      <Column fill={!isLargeText} gap="xs">
         {caption ? (
           <Text variant="caption" numberOfLines={2}>
             {caption}
@@ -94,7 +97,7 @@ export function BookHero({
           <Badge label={isPending ? t('visibility.pending', { visibility }) : visibility} />
         </Row>
       </Column>
-    </Row>
+    </Layout>
   );
 }
 

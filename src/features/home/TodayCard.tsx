@@ -10,7 +10,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { Badge, Button, Card, Column, IconTile, ProgressRing, Row, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ProgressRing,
+  Row,
+  Text,
+  useIsLargeText,
+} from '@/components';
 import { addDays } from '@/domain/dates';
 import type { HomeData } from '@/domain/home/selectHomeData';
 import type { Book } from '@/domain/records';
@@ -103,16 +113,18 @@ export function TodayCard({ home }: { home: HomeData }): ReactNode {
   const picker = useSheet();
   const { title, message } = useSummaryText(home);
   const { summary, streak } = home;
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
 
   return (
     <Card>
-      <Row gap="lg">
+      <Layout gap="lg">
         {'fraction' in summary ? (
           <TodayRing fraction={summary.fraction} isDone={summary.state === 'done'} />
         ) : (
           <IconTile icon={ICONS[summary.state]} size={60} />
         )}
-        <Column fill gap="xs" align="flex-start">
+        <Column fill={!isLargeText} gap="xs" align="flex-start">
           <Text variant="title">{title}</Text>
           <Text variant="small" color="textMuted" numberOfLines={4}>
             {message}
@@ -121,7 +133,7 @@ export function TodayCard({ home }: { home: HomeData }): ReactNode {
             <Badge tone="accent" icon={Flame} label={t('streak', { count: streak })} />
           )}
         </Column>
-      </Row>
+      </Layout>
       {summary.state === 'noPlan' && <Button label={t('noPlan.action')} onPress={picker.open} />}
       <BookPickerSheet
         {...picker.control}

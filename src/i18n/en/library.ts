@@ -1,6 +1,6 @@
 export default {
-  count_one: '{{value}} book',
-  count_other: '{{value}} books',
+  count_one: '{{count, number}} book',
+  count_other: '{{count, number}} books',
   tab: '{{status}} {{value}}',
   search: 'Search your library',
   closeSearch: 'Close search',

@@ -62,7 +62,7 @@ export function LibraryScreen({ route, navigation }: TabScreenProps<'Library'>):
   const header = (
     <Column gap="sm" style={{ paddingBottom: spacing.sm }}>
       <TabHeader
-        caption={t('count', { count: bookCount, value: format.formatNumber(bookCount) })}
+        caption={t('count', { count: bookCount })}
         title={t('common:tabs.library')}
         actions={actions}
       />

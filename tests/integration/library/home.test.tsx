@@ -109,7 +109,7 @@ test('a library without a plan leads to the plan editor', async () => {
   await openHome(buildHistory([], { status: 'want' }));
 
   await press('Plan a book');
-  await press(/^Middlemarch/);
+  await press(/^Middlemarch, George Eliot/);
 
   expect(await screen.findByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
 });
