@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, Text } from '@/components';
+import { Row, Text, useIsLargeText } from '@/components';
 import type { CalendarDate } from '@/domain/records';
 import type { PeriodSummary } from '@/domain/stats/summary';
 import { useFormat } from '@/i18n/format';
@@ -18,6 +18,7 @@ export function PagesPerDayCard({
 }): ReactNode {
   const { t } = useTranslation('stats');
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const values = dates.map((date) => summary.pagesByDate.get(date) ?? 0);
   const best = Math.max(...values);
@@ -52,7 +53,7 @@ export function PagesPerDayCard({
       />
       <Row wrap aria-hidden justify="space-between">
         <Text variant="caption">{format.formatDate(dates[0]!, edgeStyle)}</Text>
-        {edgeStyle === 'dayMonth' && (
+        {edgeStyle === 'dayMonth' && !isLargeText && (
           <Text variant="caption">
             {t('pagesPerDay.best', { value: format.formatNumber(best) })}
           </Text>
