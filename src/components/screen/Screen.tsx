@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing, typography } from '@/theme';
 
 import { IconButton } from '../Button';
 import { Column, Row } from '../Stack';
@@ -53,17 +53,21 @@ interface TabHeaderProps {
 export function TabHeader({ caption, title, actions }: TabHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="sm" align="flex-end" style={styles.header}>
-      <Column fill>
-        <Text variant="caption" numberOfLines={1}>
-          {caption}
-        </Text>
-        <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {title}
-        </Text>
-      </Column>
-      {actions}
-    </Row>
+    <Column style={styles.header}>
+      <Text variant="caption" numberOfLines={2}>
+        {caption}
+      </Text>
+      <Row gap="sm" align="flex-end">
+        <Column fill>
+          <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </Text>
+        </Column>
+        <Row gap="sm" style={styles.tabActions}>
+          {actions}
+        </Row>
+      </Row>
+    </Column>
   );
 }
 
@@ -83,7 +87,7 @@ export function BackHeader({
             variant="heading"
             role="heading"
             align={Platform.OS === 'android' ? undefined : 'center'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {title}
           </Text>
@@ -99,6 +103,8 @@ export function BackHeader({
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingBottom: spacing.sm },
+  // The buttons are taller than the title, and may not push it away from the caption.
+  tabActions: { marginTop: typography.display.lineHeight - sizes.touchTarget },
   actions: { minWidth: sizes.touchTarget },
   footer: {
     paddingTop: spacing.md,

@@ -29,11 +29,11 @@ export function CatalogEntryView(props: { entry: CatalogEntry; ratings: BookRati
     <Column gap="lg">
       <Column gap="xs">
         <BookHeading book={entry} caption={caption.filter(Boolean).join(' · ')} />
-        {entry.isbn && (
+        {entry.isbn ? (
           <Text selectable variant="small" color="textMuted" align="center">
             {t('isbn', { isbn: entry.isbn })}
           </Text>
-        )}
+        ) : null}
       </Column>
       <RatingsOverview ratings={{ ...ratings, catalogBookId: entry.id }} book={copy} />
     </Column>
