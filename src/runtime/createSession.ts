@@ -1,8 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ApiError } from '@/api/apiError';
+import { createApiClient } from '@/api/createApiClient';
 import type { Services } from '@/platform/services';
+import { createTaskQueue } from '@/state/createTaskQueue';
 
-import { type Account, type Credentials, openAccount } from './openAccount';
+import { type Account, type Credentials, eraseAccount, openAccount } from './openAccount';
+import { readSessions, updateSessions } from './storedSessions';
 
 /** `expired` keeps the account's data on the device; the other reasons erase it. */
 export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
@@ -18,12 +22,19 @@ export interface Session {
   /** Opens the stored session unless it is open already. Resolves to its account, if any. */
   restore(): Promise<Account | null>;
   start(credentials: Credentials): Promise<void>;
-  /** Ends the session on the device. Revoking it on the server is the caller's job. */
+  /** `signedOut` also revokes the session, as soon as the server can be reached. */
   end(reason: SessionEndReason): Promise<void>;
+}
+
+function removeItem(items: string[], item: string): string[] {
+  return items.filter((candidate) => candidate !== item);
 }
 
 export function createSession(services: Services): Session {
   const store = createStore<SessionState>(() => ({ phase: 'restoring' }));
+  const { configuration, httpAdapter, secureStorage } = services;
+  // Keeps a new session from opening a database that the previous one is still erasing.
+  const enqueue = createTaskQueue();
   let restoration: Promise<void> | null = null;
 
   function getAccount(): Account | null {
@@ -41,14 +52,47 @@ export function createSession(services: Services): Session {
     store.setState({ phase: 'signedIn', account }, true);
   }
 
+  /** A failed erasure is repeated at the next launch. */
+  async function eraseEndedAccounts(): Promise<void> {
+    for (const userId of (await readSessions(secureStorage)).unerasedUserIds) {
+      await eraseAccount(userId, services).then(
+        () =>
+          updateSessions(secureStorage, ({ unerasedUserIds }) => ({
+            unerasedUserIds: removeItem(unerasedUserIds, userId),
+          })),
+        () => undefined,
+      );
+    }
+  }
+
+  async function revokeToken(token: string): Promise<void> {
+    await createApiClient({ ...configuration, httpAdapter, token })
+      .delete('/api/v1/auth/session')
+      .catch((error: ApiError) => (error.status === 401 ? undefined : Promise.reject(error)));
+    await enqueue(() =>
+      updateSessions(secureStorage, ({ unrevokedTokens }) => ({
+        unrevokedTokens: removeItem(unrevokedTokens, token),
+      })),
+    );
+  }
+
+  /** A failed revocation is repeated on reconnect and at the next launch. */
+  function revokeEndedSessions(): void {
+    enqueue(() => readSessions(secureStorage))
+      .then(({ unrevokedTokens }) => Promise.all(unrevokedTokens.map(revokeToken)))
+      .catch(() => undefined);
+  }
+
   async function openStoredSession(): Promise<void> {
     try {
-      const stored = await services.secureStorage.read();
-      if (stored === null) {
-        store.setState({ phase: 'signedOut', reason: null }, true);
+      await eraseEndedAccounts();
+      const { credentials } = await readSessions(secureStorage);
+      if (credentials) {
+        await open(credentials);
       } else {
-        await open(JSON.parse(stored) as Credentials);
+        store.setState({ phase: 'signedOut', reason: null }, true);
       }
+      revokeEndedSessions();
     } catch (error) {
       restoration = null;
       store.setState({ phase: 'failed', error }, true);
@@ -61,23 +105,37 @@ export function createSession(services: Services): Session {
       return;
     }
     store.setState({ phase: 'signedOut', reason }, true);
-    await Promise.all([account.close(), services.secureStorage.clear()]);
-    if (reason !== 'expired') {
-      await account.erase();
-    }
+    const closing = account.close();
+    await enqueue(async () => {
+      await updateSessions(secureStorage, ({ unerasedUserIds, unrevokedTokens }) => ({
+        credentials: null,
+        unerasedUserIds: unerasedUserIds.concat(reason === 'expired' ? [] : account.userId),
+        unrevokedTokens: unrevokedTokens.concat(reason === 'signedOut' ? account.token : []),
+      }));
+      await closing;
+      await eraseEndedAccounts();
+    });
+    revokeEndedSessions();
   }
+
+  services.connectivity.subscribe((isOnline) => isOnline && revokeEndedSessions());
 
   return {
     store,
     end,
     async restore() {
-      await (restoration ??= openStoredSession());
+      await (restoration ??= enqueue(openStoredSession));
       return getAccount();
     },
     async start(credentials) {
       await end('expired');
-      await services.secureStorage.write(JSON.stringify(credentials));
-      await open(credentials);
+      await enqueue(async () => {
+        await updateSessions(secureStorage, ({ unerasedUserIds }) => ({
+          credentials,
+          unerasedUserIds: removeItem(unerasedUserIds, credentials.userId),
+        }));
+        await open(credentials);
+      });
     },
   };
 }

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/platform/core';
 import type { Services } from '@/platform/services';
 import { type Library, openLibrary } from '@/state/library/openLibrary';
 import { createSyncEngine, type SyncEngine } from '@/sync/createSyncEngine';
-import { createMediaStore, type MediaStore } from '@/sync/media/createMediaStore';
+import { createMediaStore, type MediaStore, openAccountMedia } from '@/sync/media/createMediaStore';
 
 export interface Credentials {
   userId: string;
@@ -25,8 +25,16 @@ export interface Account extends Credentials {
   sync: SyncEngine;
   media: MediaStore;
   close(): Promise<void>;
-  /** Deletes the account's database and files from the device. Call it after `close`. */
-  erase(): Promise<void>;
+}
+
+function openAccountStorage(userId: string, services: Services): KeyValueStorage {
+  return services.openStorage(`account-${userId}`);
+}
+
+/** Deletes the database, then the files, so that no record outlives its photo or recording. */
+export async function eraseAccount(userId: string, services: Services): Promise<void> {
+  await openAccountStorage(userId, services).clear();
+  await openAccountMedia(userId, services).removeAllFiles();
 }
 
 export async function openAccount(
@@ -36,7 +44,7 @@ export async function openAccount(
 ): Promise<Account> {
   const { userId, token } = credentials;
   const { configuration, httpAdapter } = services;
-  const storage = services.openStorage(`account-${userId}`);
+  const storage = openAccountStorage(userId, services);
   const library = await openLibrary(userId, storage, services);
   const api = createApiClient({ ...configuration, httpAdapter, token, onUnauthorized });
   const queryClient = createQueryClient();
@@ -53,13 +61,9 @@ export async function openAccount(
     media,
     async close() {
       sync.stop();
-      media.stop();
+      media.close();
       queryClient.clear();
       await library.close();
-    },
-    async erase() {
-      await media.erase();
-      await storage.clear();
     },
   };
 }

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/platform/core';
 
+import { createTaskQueue } from './createTaskQueue';
+
 export interface StoredValue<Value> {
   /** Null until the first `load` or `update`. */
   store: StoreApi<Value | null>;
@@ -18,7 +20,7 @@ export function createStoredValue<Value extends object>(
   defaultValue: Value,
 ): StoredValue<Value> {
   const store = createStore<Value | null>(() => null);
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function readValue(): Promise<Value> {
     let value = store.getState();
@@ -28,12 +30,6 @@ export function createStoredValue<Value extends object>(
       store.setState(value, true);
     }
     return value;
-  }
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   return {

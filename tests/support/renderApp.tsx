@@ -6,6 +6,7 @@ import type { Change } from '@/domain/changes';
 import { getLocalInstant } from '@/domain/dates';
 import type { DateTimePickerProps } from '@/platform/core';
 import { getRuntime } from '@/runtime/getRuntime';
+import { updateSessions } from '@/runtime/storedSessions';
 
 import { createFakeClock } from '../../dev/fakes/clock';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
@@ -74,7 +75,7 @@ export async function renderApp(options: RenderOptions = {}) {
   });
   services.links.initialUrl = path ? `pacemark://${path}` : null;
   if (isSignedIn) {
-    await services.secureStorage.write(JSON.stringify(CREDENTIALS));
+    await updateSessions(services.secureStorage, () => ({ credentials: CREDENTIALS }));
     const account = await getRuntime(services).session.restore();
     await account?.library.commit(() => changes);
   }

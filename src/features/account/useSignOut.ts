@@ -19,7 +19,7 @@ interface SignOut {
 export function useSignOut(): SignOut {
   const { t } = useTranslation('account');
   const { session } = useRuntime();
-  const { api, library, sync, media } = useAccount();
+  const { library, sync, media } = useAccount();
   const confirm = useConfirm();
 
   const countUnsyncedRecords = () => listPendingRecords(library.records).length;
@@ -49,11 +49,6 @@ export function useSignOut(): SignOut {
         isDestructive: hasLosses,
       });
     },
-    async signOut() {
-      // Ending first keeps a concurrent 401 from ending the session without erasing it.
-      await session.end('signedOut');
-      // Offline, the session stays unrevoked, but its only token has been erased.
-      await api.delete('/api/v1/auth/session').catch(() => undefined);
-    },
+    signOut: () => session.end('signedOut'),
   };
 }

@@ -7,6 +7,7 @@ import type { ClubDate, LibraryData } from '@/domain/records';
 import type { CoreServices, KeyValueStorage, Unsubscribe } from '@/platform/core';
 import { createEmitter } from '@/platform/emitter';
 
+import { createTaskQueue } from '../createTaskQueue';
 import { applyChanges } from './applyChanges';
 import {
   CLUB_DATES_KEY,
@@ -70,16 +71,14 @@ export async function openLibrary(
 
   const store = createStore(() => createLibraryData(records.values(), { profile, clubDates }));
   const commits = createEmitter();
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let isClosed = false;
 
   function enqueue(task: () => Promise<void>): Promise<void> {
     if (isClosed) {
       return Promise.reject(new Error(`The library of user ${userId} is closed.`));
     }
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
+    return enqueueTask(task);
   }
 
   function createTimestamp(): number {
@@ -148,7 +147,7 @@ export async function openLibrary(
       }),
     async close() {
       isClosed = true;
-      await queue;
+      await enqueueTask(() => Promise.resolve());
     },
   };
 }

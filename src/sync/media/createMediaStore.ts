@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/api/apiError';
-import type { TransferRequest } from '@/platform/capture';
+import type { MediaDirectory, TransferRequest } from '@/platform/capture';
 import type { KeyValueStorage } from '@/platform/core';
 import type { Services } from '@/platform/services';
 import { createDraftStore } from '@/state/createDraftStore';
@@ -41,8 +41,8 @@ export interface MediaStore {
   stop(): void;
   /** The number of files that records refer to and that have not been uploaded. */
   countPending(): number;
-  /** Deletes the account's files from the device. */
-  erase(): Promise<void>;
+  /** Stops the queue for good, and discards the result of every running transfer. */
+  close(): void;
 }
 
 interface MediaStoreDependencies {
@@ -53,11 +53,15 @@ interface MediaStoreDependencies {
   services: Services;
 }
 
+export function openAccountMedia(userId: string, services: Services): MediaDirectory {
+  return services.openMediaDirectory(`media-${userId}`);
+}
+
 export function createMediaStore(dependencies: MediaStoreDependencies): MediaStore {
   const { userId, token, library, storage, services } = dependencies;
-  const directory = services.openMediaDirectory(`media-${userId}`);
+  const directory = openAccountMedia(userId, services);
   const queue = createUploadQueue({ library, storage, services, sendFile });
-  let isErased = false;
+  let isClosed = false;
 
   async function transferFile(
     path: string,
@@ -67,10 +71,9 @@ export function createMediaStore(dependencies: MediaStoreDependencies): MediaSto
     const status = await transfer({ url, headers: { Authorization: `Bearer ${token}` } }).catch(
       (error: unknown) => Promise.reject(new ApiError('offline', String(error))),
     );
-    if (isErased) {
-      // A transfer can outlast the session. It must not leave a file or a queue entry behind.
-      await directory.removeAllFiles();
-      throw new Error(`The media of user ${userId} has been erased.`);
+    if (isClosed) {
+      // A transfer can outlast the session. It must not write to an erased account.
+      throw new Error(`The media store of user ${userId} is closed.`);
     }
     if (status >= 300) {
       const message = `The transfer of ${path} ended with status ${status}.`;
@@ -120,7 +123,13 @@ export function createMediaStore(dependencies: MediaStoreDependencies): MediaSto
       if (localUri !== null) {
         return localUri;
       }
-      await transferFile(mediaId, (request) => directory.downloadFile(fileName, request));
+      await transferFile(mediaId, async (request) => {
+        const status = await directory.downloadFile(fileName, request);
+        if (isClosed && status < 300) {
+          await directory.removeFile(fileName);
+        }
+        return status;
+      });
       const downloadedUri = await directory.findUri(fileName);
       if (downloadedUri === null) {
         throw new Error(`The download of ${fileName} stored no file.`);
@@ -132,9 +141,9 @@ export function createMediaStore(dependencies: MediaStoreDependencies): MediaSto
       // A failed clean-up only costs space, and runs again at the next launch.
       removeExpiredFiles().catch(() => undefined);
     },
-    erase() {
-      isErased = true;
-      return directory.removeAllFiles();
+    close() {
+      isClosed = true;
+      queue.stop();
     },
   };
 }

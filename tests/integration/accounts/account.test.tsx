@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { putRecord } from '@/domain/changes';
+import { readSessions } from '@/runtime/storedSessions';
 
 import { createRouter } from '../../../dev/fakes/router';
 import { buildBook } from '../../support/records';
@@ -46,7 +47,7 @@ describe('signing out', () => {
     await press('Sign out anyway');
     await findSignInScreen();
     await waitFor(async () => expect(await storage.getAllKeys()).toEqual([]));
-    expect(await app.services.secureStorage.read()).toBeNull();
+    expect((await readSessions(app.services.secureStorage)).credentials).toBeNull();
   });
 });
 

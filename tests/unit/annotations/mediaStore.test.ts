@@ -202,15 +202,28 @@ describe('loadFile', () => {
     await expect(media.loadFile('remote', 'image')).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  test('leaves no file when the account is erased during the download', async () => {
+  test('leaves no file when the session ends during the download', async () => {
     const device = await setUpDevice();
     device.handleDownload.mockImplementation(async () => {
-      await device.media.erase();
+      device.media.close();
       return { content: PHOTO_URI };
     });
 
-    await expect(device.media.loadFile('remote', 'image')).rejects.toThrow('erased');
+    await expect(device.media.loadFile('remote', 'image')).rejects.toThrow('closed');
     expect(await device.listFiles()).toEqual([]);
+  });
+
+  test('keeps the photos of a later session when it outlasts its own', async () => {
+    const device = await setUpDevice();
+    device.handleDownload.mockImplementation(async () => {
+      device.media.close();
+      await device.restart();
+      await device.media.saveFile(PHOTO_URI, 'annotation');
+      return { content: PHOTO_URI };
+    });
+
+    await expect(device.media.loadFile('remote', 'image')).rejects.toThrow('closed');
+    expect(await device.listFiles()).toHaveLength(1);
   });
 });
 
