@@ -4,7 +4,7 @@ from django.db import transaction
 
 from accounts.models import MagicLink, User
 from accounts.providers.apple import revoke_refresh_token
-from catalog.services import delete_unused_entries, release_entries
+from catalog.services import delete_unused_entries, detach_covers, list_deletable_entry_ids
 from clubs.services import hand_over_clubs
 from sync.versions import lock_counter
 
@@ -21,6 +21,9 @@ def delete_account(user: User) -> None:
     if user.email:
         MagicLink.objects.filter(email=user.email).delete()
     hand_over_clubs(user)
-    entry_ids = release_entries(user)
+    entry_ids = list_deletable_entry_ids(user)
+    # The slow step precedes the ones that lock catalog rows, which other users write too.
+    user.userbook_set.all().delete()
+    detach_covers(user)
     user.delete()
-    delete_unused_entries(entry_ids)
+    transaction.on_commit(lambda: delete_unused_entries(entry_ids), robust=True)

@@ -1,5 +1,7 @@
 """Signed, revocable session tokens."""
 
+from uuid import UUID
+
 import jwt
 from django.conf import settings
 from rest_framework.exceptions import AuthenticationFailed
@@ -27,9 +29,13 @@ def authenticate_token(token: str) -> Session:
     session = sessions.filter(id=claims["sid"]).first()
     if session is not None:
         return session
-    if User.objects.filter(id=claims["sub"]).exists():
-        raise AuthenticationFailed("The session was revoked.", "session_expired")
-    raise AuthenticationFailed("The account was deleted.", "account_deleted")
+    require_existing_user(claims["sub"])
+    raise AuthenticationFailed("The session was revoked.", "session_expired")
+
+
+def require_existing_user(user_id: UUID | str) -> None:
+    if not User.objects.filter(id=user_id).exists():
+        raise AuthenticationFailed("The account was deleted.", "account_deleted")
 
 
 def _get_signing_key() -> jwt.Key:

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, ManyToOneRel, OuterRef
+from django.db.models import Exists, ManyToOneRel, OuterRef, Q, QuerySet
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ValidationError
 
@@ -20,8 +20,12 @@ from library.models import UserBook
 
 # Matching uses two alternative keys, which one unique constraint cannot express.
 WRITE_LOCK = "catalog-entries"
+# Every user's push can wait for WRITE_LOCK, so a deletion holds it for one batch at a time.
+DELETION_BATCH_SIZE = 500
 # Shared, because constructing a serializer costs more than validating with it.
 EDITION_SERIALIZER = EditionSerializer()
+# A copy's genre and cover are the reader's own, so listing the copy leaves them out.
+PUBLIC_COPY_FIELDS = ("title", "authors", "isbn", "page_count", "chapter_count")
 LISTING_FIELDS = [
     *EDITION_SERIALIZER.fields,
     "is_listed",
@@ -30,6 +34,12 @@ LISTING_FIELDS = [
     "search_title",
     "search_text",
 ]
+
+
+def get_accessible_entries(user: User) -> QuerySet[CatalogBook]:
+    """Return the listed entries, and the unlisted ones of which `user` has a copy."""
+    copies = UserBook.objects.filter(user=user, catalog_book=OuterRef("pk"))
+    return CatalogBook.objects.filter(Q(is_listed=True) | Exists(copies))
 
 
 @transaction.atomic(savepoint=False)
@@ -63,36 +73,38 @@ def list_entry(catalog_book: CatalogBook, user: User) -> None:
         return
     book = UserBook.objects.filter(user=user, catalog_book=catalog_book).first()
     if book:
-        # A copy's genre and cover are the reader's own, so they stay private.
-        field_names = ("title", "authors", "isbn", "page_count", "chapter_count")
-        edition = {name: getattr(book, name) for name in field_names}
+        edition = {name: getattr(book, name) for name in PUBLIC_COPY_FIELDS}
     else:
         edition = {"title": catalog_book.title, "authors": catalog_book.authors[:1]}
     _overwrite_entry(catalog_book, _build_candidate(user, edition, is_listed=True))
     catalog_book.save()
 
 
-def release_entries(user: User) -> list[UUID]:
-    """Detach the covers of `user`, and return the ids of the entries that may go with the user."""
-    acquire_transaction_lock(WRITE_LOCK)
-    CatalogBook.objects.filter(created_by=user).exclude(cover_media_id=None).update(
-        cover_media_id=None
-    )
+def list_deletable_entry_ids(user: User) -> list[UUID]:
+    """Return the entries that go with the account of `user`, unless others use them."""
     created = CatalogBook.objects.filter(created_by=user).values_list("id", flat=True)
     unlisted = CatalogBook.objects.filter(userbook__user=user, is_listed=False)
     return list(created.union(unlisted.values_list("id", flat=True)))
 
 
+def detach_covers(user: User) -> None:
+    entries = CatalogBook.objects.filter(created_by=user)
+    entries.exclude(cover_media_id=None).update(cover_media_id=None)
+
+
 def delete_unused_entries(entry_ids: list[UUID]) -> None:
     """Delete those of `entry_ids` that no row of any model refers to."""
-    entries = CatalogBook.objects.filter(id__in=entry_ids)
+    unused_entries = CatalogBook.objects.all()
     for relation in CatalogBook._meta.get_fields(include_hidden=True):
         if isinstance(relation, ManyToOneRel):
             rows = relation.field.model._base_manager.filter(
                 **{relation.field.name: OuterRef("id")}
             )
-            entries = entries.exclude(Exists(rows))
-    entries.delete()
+            unused_entries = unused_entries.exclude(Exists(rows))
+    for start in range(0, len(entry_ids), DELETION_BATCH_SIZE):
+        with transaction.atomic():
+            acquire_transaction_lock(WRITE_LOCK)
+            unused_entries.filter(id__in=entry_ids[start : start + DELETION_BATCH_SIZE]).delete()
 
 
 def _describe_book(user: User, book: UserBook) -> CatalogBook:

@@ -2,14 +2,17 @@
 
 from typing import Any
 
-from django.db.models import Exists, OuterRef, Q
 from rest_framework import serializers
 
 from accounts.models import User
 from catalog.models import CatalogBook
 from catalog.serializers import EditionSerializer
-from catalog.services import find_or_create_entry, list_entry
-from library.models import UserBook
+from catalog.services import (
+    PUBLIC_COPY_FIELDS,
+    find_or_create_entry,
+    get_accessible_entries,
+    list_entry,
+)
 
 
 class BookChoiceSerializer(EditionSerializer):
@@ -20,11 +23,9 @@ class BookChoiceSerializer(EditionSerializer):
 
 def list_chosen_book(user: User, choice: dict[str, Any]) -> CatalogBook:
     """Return the listed entry of `choice`. Only a reader with a copy can list an unlisted one."""
-    edition = dict(choice)
-    entry_id = edition.pop("catalog_book_id", None)
-    has_copy = Exists(UserBook.objects.filter(user=user, catalog_book=OuterRef("pk")))
-    entry = CatalogBook.objects.filter(Q(is_listed=True) | has_copy, id=entry_id).first()
+    entry_id = choice.get("catalog_book_id")
+    entry = get_accessible_entries(user).filter(id=entry_id).first() if entry_id else None
     if entry is None:
-        return find_or_create_entry(user, edition)
+        return find_or_create_entry(user, {name: choice[name] for name in PUBLIC_COPY_FIELDS})
     list_entry(entry, user)
     return entry

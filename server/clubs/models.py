@@ -73,11 +73,11 @@ class Club(models.Model):
 
 class ClubMemberQuerySet(models.QuerySet["ClubMember"]):
     def visible_to(self, viewer: "ClubMember") -> Self:
-        """Blocked readers are hidden from each other, except from admins, who moderate."""
+        """Blocked and suspended readers are hidden, except from admins, who moderate."""
         members = self.filter(club=viewer.club_id)
         if viewer.is_admin:
             return members
-        return members.exclude(is_blocked_with(viewer.user, "user"))
+        return members.filter(~is_blocked_with(viewer.user, "user"), user__is_active=True)
 
 
 class ClubMember(models.Model):
@@ -146,6 +146,18 @@ class ClubReadOptIn(models.Model):
 
     def __str__(self) -> str:
         return f"Opt-in to {self.read_id}"
+
+
+class FormerFollower(models.Model):
+    """The last progress of a follower who left the club. It stays in the pace of the read."""
+
+    read = models.ForeignKey(ClubRead, on_delete=models.CASCADE, related_name="former_followers")
+    # Lets a new opt-in replace this row.
+    user = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
+    percent = models.FloatField()
+
+    def __str__(self) -> str:
+        return f"Former follower of {self.read_id}"
 
 
 class ClubEvent(models.Model):

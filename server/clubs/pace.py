@@ -4,11 +4,12 @@ import math
 import statistics
 from dataclasses import dataclass
 
-from clubs.models import ClubRead
+from clubs.models import ClubMember, ClubRead, FormerFollower
 from library.models import UserBook
 
 MIN_READER_COUNT = 3
 PERCENT_STEP = 10
+PROGRESS_COLUMNS = [f"user_book__{name}" for name in ("status", "is_abandoned", "current", "total")]
 
 
 @dataclass(frozen=True)
@@ -21,14 +22,20 @@ class PaceFigures:
 
 def compute_pace(read: ClubRead) -> PaceFigures | None:
     """Return None, and so not even the count, when fewer than `MIN_READER_COUNT` opted in."""
-    rows = read.opt_ins.values_list(
-        "user_book__status", "user_book__is_abandoned", "user_book__current", "user_book__total"
-    )
-    percents = [_get_percent(*row) for row in rows]
+    percents = [_get_percent(*row) for row in read.opt_ins.values_list(*PROGRESS_COLUMNS)]
+    percents += read.former_followers.values_list("percent", flat=True)
     if len(percents) < MIN_READER_COUNT:
         return None
     quartiles = statistics.quantiles(percents, n=4, method="inclusive")
     return PaceFigures(len(percents), *map(_round_percent, quartiles))
+
+
+def freeze_progress(member: ClubMember) -> None:
+    """Keep the figures as they are when `member` leaves: a change would reveal the opt-ins."""
+    FormerFollower.objects.bulk_create(
+        FormerFollower(read_id=read_id, user_id=member.user_id, percent=_get_percent(*progress))
+        for read_id, *progress in member.opt_ins.values_list("read", *PROGRESS_COLUMNS)
+    )
 
 
 def _get_percent(status: str, is_abandoned: bool, current: int, total: int | None) -> float:

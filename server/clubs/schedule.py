@@ -58,6 +58,7 @@ def opt_in(member: ClubMember, read_id: UUID, book_id: UUID) -> None:
     book = UserBook.objects.filter(user=member.user_id, id=book_id).first()
     if book is None:
         raise ApiError("book_not_synced", "book_id is not in the user's library on the server.")
+    read.former_followers.filter(user=member.user_id).delete()
     ClubReadOptIn.objects.update_or_create(
         read=read,
         member=member,

@@ -14,6 +14,7 @@ from accounts.models import User
 from clubs.access import lock_club
 from clubs.models import Club, ClubBan, ClubMember, ClubQuerySet, Role
 from clubs.notifications import emit_club_changed, get_club_room, push_dates_changed
+from clubs.pace import freeze_progress
 from core.errors import ApiError
 from core.tokens import create_share_token
 from realtime.events import remove_user_from_room
@@ -81,7 +82,7 @@ def end_membership(club_id: UUID, user_id: UUID, *, is_banned: bool) -> None:
     club = lock_club(club_id)
     member = get_object_or_404(club.members, user=user_id)
     _require_other_admin(member)
-    member.delete()
+    _delete_member(member)
     if is_banned:
         ClubBan.objects.create(club=club, user_id=user_id)
     remove_user_from_room(user_id, get_club_room(club_id))
@@ -108,8 +109,14 @@ def hand_over_clubs(user: User) -> None:
         if club.created_by_id == user.id:
             club.created_by_id = successor.user_id
             club.save(update_fields=["created_by"])
-        club.members.filter(user=user).delete()
+        if member := club.members.filter(user=user).first():
+            _delete_member(member)
         emit_club_changed(club.id)
+
+
+def _delete_member(member: ClubMember) -> None:
+    freeze_progress(member)
+    member.delete()
 
 
 def _get_other_admins(club_id: UUID | OuterRef, user_id: UUID) -> QuerySet[ClubMember]:

@@ -23,7 +23,11 @@ def find_entry(user: User, catalog_book_id: UUID) -> CatalogBook | None:
 
 def suspend_reader(profile: Profile) -> None:
     """Refuse the user's sessions and hide everything that they published."""
-    User.objects.filter(id=profile.user_id, is_staff=False).update(is_active=False)
+    user = profile.user
+    if not user.is_staff:
+        user.is_active = False
+        # Unlike `update`, `save` sends the signal that disconnects the user's sockets.
+        user.save(update_fields=["is_active"])
 
 
 def unlist_entry(entry: CatalogBook) -> None:

@@ -28,8 +28,11 @@ class PollQuerySet(models.QuerySet["Poll"]):
         """A club's members see its polls, and the holders of its link see a standalone one."""
         is_member = Q(club__in=user.club_memberships.values("club"))
         is_guest = Q(id__in=PollGuest.objects.filter(user=user).values("poll"))
-        is_blocked = is_blocked_with(user, "owner")
-        return self.filter(_match_manager(user) | ((is_member | is_guest) & ~is_blocked))
+        is_hidden = is_blocked_with(user, "owner") | Q(owner__is_active=False)
+        return self.filter(_match_manager(user) | ((is_member | is_guest) & ~is_hidden))
+
+    def linked_by(self, token: str) -> Self:
+        return self.filter(share_token=token, owner__is_active=True)
 
     def with_options(self) -> Self:
         """Prefetch `options`, each with its `vote_count`."""

@@ -13,7 +13,7 @@ from uploads.responses import serve_upload
 
 @require_safe
 def show_poll(request: HttpRequest, token: str) -> HttpResponse:
-    poll = Poll.objects.with_options().filter(share_token=token).first()
+    poll = Poll.objects.with_options().linked_by(token).first()
     if poll is None:
         return render_not_shared(request)
     context: dict[str, Any]
@@ -32,7 +32,8 @@ def show_poll(request: HttpRequest, token: str) -> HttpResponse:
 
 @require_safe
 def serve_option_image(request: HttpRequest, token: str, option_id: UUID) -> HttpResponseBase:
-    options = PollOption.objects.filter(id=option_id, poll__share_token=token, poll__club=None)
+    standalone_polls = Poll.objects.linked_by(token).filter(club=None)
+    options = PollOption.objects.filter(id=option_id, poll__in=standalone_polls)
     upload = Upload.objects.filter(id__in=options.values("image_media_id")).first()
     if upload is None:
         return render_not_shared(request)

@@ -93,7 +93,9 @@ def revoke_link(poll_id: UUID) -> None:
 
 @transaction.atomic
 def open_link(user: User, token: str) -> Poll:
-    poll = get_object_or_404(Poll.objects.select_for_update(no_key=True), share_token=token)
+    poll = get_object_or_404(
+        Poll.objects.linked_by(token).select_for_update(no_key=True, of=("self",))
+    )
     if Poll.objects.visible_to(user).filter(id=poll.id).exists():
         return poll
     if poll.owner_id in get_blocked_user_ids(user):

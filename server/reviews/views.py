@@ -11,12 +11,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from catalog.models import CatalogBook
+from catalog.services import get_accessible_entries
 from core.pagination import CursorPagination
 from core.requests import get_user, validate_input
 from reviews import serializers
 from reviews.models import Review
 from reviews.ratings import summarize_ratings
-from reviews.services import get_reviewable_entries, publish_review
+from reviews.services import publish_review
 from social.profiles import get_profile_books
 from social.serializers import AudienceSerializer, ReviewTextSerializer
 from social.views.readers import find_profile, get_audience
@@ -24,7 +25,7 @@ from social.visibility import get_visible_profiles
 
 
 def find_entry(request: Request, catalog_book_id: UUID) -> CatalogBook:
-    return get_object_or_404(get_reviewable_entries(get_user(request)), id=catalog_book_id)
+    return get_object_or_404(get_accessible_entries(get_user(request)), id=catalog_book_id)
 
 
 class BookRatingsView(APIView):

@@ -1,12 +1,16 @@
 from django.db.models import F
 
 from accounts.models import User
+from accounts.sessions import require_existing_user
 from sync.models import VersionCounter
 
 
 def lock_counter(user: User) -> VersionCounter:
     """Lock the version counter of `user` until the enclosing transaction ends."""
-    counter, _ = VersionCounter.objects.select_for_update().get_or_create(user=user)
+    counter, is_new = VersionCounter.objects.select_for_update().get_or_create(user=user)
+    # The request may have waited for the deletion of the account, which holds the same lock.
+    if is_new:
+        require_existing_user(user.id)
     return counter
 
 

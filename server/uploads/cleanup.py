@@ -1,24 +1,25 @@
 from collections.abc import Iterator
 from datetime import timedelta
-from functools import partial
 from typing import Any
 
 from django.apps import apps
 from django.db import models, transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from uploads.models import Upload
 
-# A device can upload a file well before it manages to push the record that refers to it.
+# An offline device can still push a record that refers to a file: a new one, or the copy that it
+# keeps of a deleted one.
 GRACE_PERIOD = timedelta(days=30)
 
 
 def delete_file(instance: Upload, **_: Any) -> None:
     """Delete the stored file once the deletion of its row has been committed."""
-    if instance.file.name:
-        storage = instance.file.storage
-        transaction.on_commit(partial(storage.delete, instance.file.name), robust=True)
+    storage, file_name = instance.file.storage, instance.file.name
+    if file_name:
+        # Not a `partial`: `robust` logs a failure by the callable's `__qualname__`.
+        transaction.on_commit(lambda: storage.delete(file_name), robust=True)
 
 
 def list_references() -> Iterator[tuple[type[models.Model], str]]:
@@ -30,9 +31,11 @@ def list_references() -> Iterator[tuple[type[models.Model], str]]:
 
 
 def delete_unreferenced_uploads() -> int:
-    """Delete the uploads older than `GRACE_PERIOD` that no row refers to. Return their count."""
-    uploads = Upload.objects.filter(created_at__lt=timezone.now() - GRACE_PERIOD)
+    """Delete the uploads that no row has referred to for `GRACE_PERIOD`. Return their count."""
+    is_referenced = Q()
     for model, column in list_references():
-        uploads = uploads.filter(~Exists(model._base_manager.filter(**{column: OuterRef("pk")})))
-    deleted_count, _ = uploads.delete()
+        is_referenced |= Q(Exists(model._base_manager.filter(**{column: OuterRef("pk")})))
+    now = timezone.now()
+    Upload.objects.filter(is_referenced).update(last_used_at=now)
+    deleted_count, _ = Upload.objects.filter(last_used_at__lt=now - GRACE_PERIOD).delete()
     return deleted_count

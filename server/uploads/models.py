@@ -25,7 +25,8 @@ class Upload(models.Model):
     purpose = models.CharField(choices=Purpose)
     file = models.FileField(upload_to=get_upload_path, max_length=200)
     content_type = models.CharField()
-    created_at = models.DateTimeField(default=timezone.now)
+    # The time of the upload, or of the last clean-up that found a reference to it.
+    last_used_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return f"{self.purpose} {self.id}"

@@ -7,7 +7,7 @@ from django.contrib.auth.models import Permission
 from accounts.models import Identity, MagicLink, Session
 from accounts.tests.factories import UserFactory
 from catalog.tests.factories import CatalogBookFactory
-from clubs.models import ClubBan
+from clubs.models import ClubBan, FormerFollower
 from clubs.tests.factories import ClubFactory, ClubMemberFactory, ClubReadFactory, follow_read
 from library.models import AlertOverride, Plan
 from library.tests.factories import AnnotationFactory, ProgressLogFactory, UserBookFactory
@@ -71,6 +71,7 @@ def _populate_clubs(user):
     club = ClubFactory(created_by=user)
     follow_read(ClubReadFactory(club=club), ClubMemberFactory(club=club, user=user, role="admin"))
     ClubBan.objects.create(club=ClubFactory(), user=user)
+    FormerFollower.objects.create(read=ClubReadFactory(), user=user, percent=50)
     PollFactory(owner=user)
     poll = PollFactory()
     PollGuest.objects.create(poll=poll, user=user)

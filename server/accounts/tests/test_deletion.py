@@ -2,6 +2,8 @@ from pathlib import Path
 
 import pytest
 from django.apps import apps
+from django.db import connection
+from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.models import Identity, User
 from accounts.tests.factories import UserFactory
@@ -13,6 +15,7 @@ from clubs.models import Club
 from clubs.tests.factories import ClubFactory, ClubMemberFactory, ClubReadFactory
 from library.models import UserBook
 from library.tests.factories import UserBookFactory
+from sync.pull import read_page
 from uploads.tests.factories import UploadFactory
 
 pytestmark = pytest.mark.django_db
@@ -89,6 +92,23 @@ def test_entries_that_only_the_user_used_are_deleted(user, delete_account):
     UserBookFactory(user=user, catalog_book=CatalogBookFactory(is_listed=False))
     delete_account()
     assert not CatalogBook.objects.exists()
+
+
+def test_deleting_the_rows_does_not_lock_the_catalog(user, user_client):
+    populate_account(user)
+    user_client.delete("/api/v1/account")
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT 1 FROM pg_locks WHERE locktype = 'advisory' AND pid = pg_backend_pid()"
+        )
+        assert cursor.fetchall() == []
+
+
+def test_request_that_waited_for_the_deletion_learns_of_it(user, delete_account):
+    delete_account()
+    with pytest.raises(AuthenticationFailed) as raised:
+        read_page(user, 0)
+    assert raised.value.get_codes() == "account_deleted"
 
 
 def test_club_passes_to_another_admin(user, delete_account):

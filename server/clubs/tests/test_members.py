@@ -2,6 +2,7 @@ import pytest
 
 from clubs.models import ClubReadOptIn
 from clubs.tests.factories import ClubMemberFactory, ClubReadFactory, follow_read
+from moderation.content import suspend_reader
 from social.models import Block
 
 
@@ -117,3 +118,10 @@ def test_membership_does_not_open_a_private_profile(club, member_client):
     [admin, member] = member_client.get(f"/api/v1/clubs/{club.id}/members").json()["results"]
 
     assert (admin["isProfileVisible"], member["isProfileVisible"]) == (False, True)
+
+
+def test_suspended_member_is_hidden_from_members(club, member_client):
+    suspended = ClubMemberFactory(club=club)
+    suspend_reader(suspended.user.profile)
+
+    assert str(suspended.user_id) not in member_client.get(f"/api/v1/clubs/{club.id}/members").text

@@ -1,3 +1,4 @@
+import uuid
 from datetime import timedelta
 
 import pytest
@@ -39,6 +40,15 @@ def test_read_lists_the_entry_of_an_imported_copy(club, admin, club_admin_client
 
     entry.refresh_from_db()
     assert entry.is_listed
+
+
+def test_read_of_an_unsynced_copy_keeps_its_cover_and_genre_private(club, club_admin_client):
+    book = {"title": "Middlemarch", "genre": "Gifts from Sam", "coverMediaId": uuid.uuid4()}
+
+    response = club_admin_client.post(f"/api/v1/clubs/{club.id}/reads", NEW_READ | {"book": book})
+
+    entry = response.json()["book"]
+    assert (entry["genre"], entry["coverMediaId"]) == (None, None)
 
 
 def test_read_does_not_expose_the_unlisted_entry_of_another_reader(club, club_admin_client):

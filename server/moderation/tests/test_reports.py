@@ -1,4 +1,5 @@
 import uuid
+from unittest.mock import AsyncMock
 
 import pytest
 from django.contrib import admin
@@ -9,6 +10,8 @@ from accounts.tests.factories import UserFactory
 from catalog.models import CatalogBook
 from catalog.tests.factories import CatalogBookFactory
 from moderation.models import Report
+from realtime.models import SocketConnection
+from realtime.server import socket_server
 from reviews.models import Review
 from reviews.tests.factories import ReviewFactory
 
@@ -84,6 +87,21 @@ def test_reader_is_suspended_until_reinstated(user_client, create_client, modera
     action = {"action": "reinstate_readers", "_selected_action": reader.id}
     moderator.post("/admin/accounts/profile/", action)
     assert client.get("/api/v1/feed").status_code == 200
+
+
+def test_suspension_disconnects_the_sockets(
+    user_client, moderator, monkeypatch, django_capture_on_commit_callbacks
+):
+    reader = UserFactory()
+    SocketConnection.objects.create(socket_id="socket", session=reader.sessions.create())
+    disconnect = AsyncMock()
+    monkeypatch.setattr(socket_server, "disconnect", disconnect)
+    report(user_client, "profile", reader.id)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        run_action(moderator, "uphold_reports")
+
+    disconnect.assert_awaited_once_with("socket")
 
 
 def test_dismissing_keeps_the_content(user_client, moderator):

@@ -1,5 +1,6 @@
 import pytest
 
+from moderation.content import suspend_reader
 from polls.tests.factories import PollFactory, add_votes, expire_poll, send_vote
 from realtime.rooms import can_join_room
 from social.models import Block
@@ -96,3 +97,19 @@ def test_page_image_is_served_until_the_link_is_revoked(poll, client, revoke_lin
     revoke_link()
 
     assert client.get(path).status_code == 404
+
+
+class TestSuspendedOwner:
+    @pytest.fixture(autouse=True)
+    def suspend_owner(self, poll, user_client):
+        open_link(user_client, poll)
+        suspend_reader(poll.owner.profile)
+
+    def test_page_is_no_longer_shared(self, poll, client):
+        assert "No longer shared" in get_page(client, poll)
+
+    def test_link_does_not_open(self, poll, user_client):
+        assert open_link(user_client, poll).status_code == 404
+
+    def test_guest_loses_access(self, poll, user_client):
+        assert user_client.get(f"/api/v1/polls/{poll.id}").status_code == 404

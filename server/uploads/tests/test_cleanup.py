@@ -1,7 +1,8 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
-from django.core.files.storage import default_storage
+from django.core.files.storage import FileSystemStorage, default_storage
 from django.core.management import call_command
 from django.utils import timezone
 
@@ -17,7 +18,7 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def old_upload():
-    return UploadFactory(created_at=timezone.now() - GRACE_PERIOD - timedelta(hours=1))
+    return UploadFactory(last_used_at=timezone.now() - GRACE_PERIOD - timedelta(hours=1))
 
 
 def test_deleting_an_account_deletes_its_files(django_capture_on_commit_callbacks):
@@ -27,6 +28,19 @@ def test_deleting_an_account_deletes_its_files(django_capture_on_commit_callback
         upload.owner.delete()
 
     assert not default_storage.exists(upload.file.name)
+
+
+def test_a_file_that_cannot_be_deleted_does_not_stop_the_others(
+    user, monkeypatch, django_capture_on_commit_callbacks
+):
+    UploadFactory.create_batch(2, owner=user)
+    delete = Mock(side_effect=PermissionError)
+    monkeypatch.setattr(FileSystemStorage, "delete", delete)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        user.delete()
+
+    assert delete.call_count == 2
 
 
 def test_a_file_stays_until_the_deletion_is_committed():
@@ -43,6 +57,16 @@ def test_an_old_unreferenced_upload_is_deleted(old_upload, django_capture_on_com
 
     assert not Upload.objects.exists()
     assert not default_storage.exists(old_upload.file.name)
+
+
+def test_an_old_upload_outlives_its_last_reference_by_the_grace_period(old_upload):
+    annotation = AnnotationFactory(image_media_id=old_upload.id)
+    call_command("delete_unreferenced_uploads")
+    annotation.delete()
+
+    call_command("delete_unreferenced_uploads")
+
+    assert Upload.objects.exists()
 
 
 def test_a_recent_unreferenced_upload_is_kept():
