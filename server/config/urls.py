@@ -8,7 +8,6 @@ from core import error_views
 from core.views import HealthView
 from moderation import urls as moderation
 from polls import urls as polls
-from realtime import urls as realtime
 from reviews import urls as reviews
 from sharing import urls as sharing
 from social import urls as social
@@ -22,7 +21,6 @@ api_urlpatterns = [
     *clubs.api_urlpatterns,
     *moderation.api_urlpatterns,
     *polls.api_urlpatterns,
-    *realtime.api_urlpatterns,
     *reviews.api_urlpatterns,
     *sharing.api_urlpatterns,
     *social.api_urlpatterns,

@@ -2,7 +2,10 @@ import secrets
 import subprocess
 import sys
 
+import pytest
 from django.conf import settings
+from django.contrib.auth.password_validation import validate_password
+from django.core.exceptions import ValidationError
 
 
 def test_production_settings_pass_the_deployment_checks():
@@ -20,3 +23,8 @@ def test_production_settings_pass_the_deployment_checks():
         command, cwd=settings.BASE_DIR, env=environment, capture_output=True, text=True
     )
     assert result.returncode == 0, result.stderr
+
+
+def test_a_moderator_needs_a_long_password():
+    with pytest.raises(ValidationError):
+        validate_password("moderator")

@@ -145,9 +145,10 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "filters": {"tokens": {"()": "config.log_filters.TokenRedactionFilter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "filters": ["tokens"]}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Client errors are logged with their path, which can hold a sign-in or share token.
+    # A 4xx response is the client's error, and is not logged.
     "loggers": {"django.request": {"level": "ERROR"}},
 }
 

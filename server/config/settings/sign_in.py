@@ -8,6 +8,15 @@ MAGIC_LINK_LIFETIME_MINUTES = 15
 MAGIC_LINKS_PER_ADDRESS_PER_HOUR: int = _env.int("MAGIC_LINKS_PER_ADDRESS_PER_HOUR", default=5)
 MAGIC_LINKS_PER_IP_PER_HOUR: int = _env.int("MAGIC_LINKS_PER_IP_PER_HOUR", default=30)
 
+# Only moderators have a password.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 15},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
+
 # The number of reverse proxies that append to X-Forwarded-For. Zero ignores forwarded headers.
 TRUSTED_PROXY_COUNT: int = _env.int("TRUSTED_PROXY_COUNT", default=0)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
