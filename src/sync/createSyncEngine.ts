@@ -7,13 +7,12 @@ import type { StoredRecord } from '@/state/library/storedRecord';
 import { createDeletionTimer } from './createDeletionTimer';
 import { createPuller } from './createPuller';
 import { markAllFieldsDirty } from './dirtyFields';
+import { getRetryDelay } from './getRetryDelay';
 import { getStoredKey, isRejected, listPendingRecords } from './pendingRecords';
 import { pushChanges, type SyncDependencies } from './pushChanges';
 
 /** Joins the edits of one interaction into one push. */
 const EDIT_DEBOUNCE_MS = 500;
-const MIN_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface SyncStatus {
   /** `offline` and `failed` last through retries, until one succeeds. */
@@ -48,10 +47,9 @@ type EngineDependencies = SyncDependencies & {
   services: Pick<CoreServices, 'connectivity' | 'lifecycle'>;
 };
 
-function getRetryDelay(failureCount: number): number {
-  const delay = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  // Jitter spreads the retries of all devices after an outage.
-  return delay * (1 - Math.random() / 4);
+/** Spreads the retries of all devices after an outage. */
+function addJitter(delayMs: number): number {
+  return delayMs * (1 - Math.random() / 4);
 }
 
 export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
@@ -108,7 +106,7 @@ export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
     } catch (error) {
       failureCount += 1;
       status.setState({ phase: isOfflineError(error) ? 'offline' : 'failed', ...readQueue() });
-      scheduleSync(getRetryDelay(failureCount));
+      scheduleSync(addJitter(getRetryDelay(failureCount - 1)));
       return false;
     }
     failureCount = 0;

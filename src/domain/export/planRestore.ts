@@ -4,7 +4,7 @@ import { type Change, putRecord, type TypedRecord } from '../changes';
 import { createProfile } from '../defaults';
 import { indexBooks } from '../import/duplicates';
 import { scaleProgress, type Task, visitInBatches } from '../import/task';
-import { computeCurrent } from '../progress/logs';
+import { applyLogs } from '../progress/logs';
 import type {
   AlertOverride,
   Annotation,
@@ -176,8 +176,5 @@ export function updateRestoredProgress(
   );
   return [...data.books.values()]
     .filter((book) => bookIds.has(book.id) && book.status !== 'finished')
-    .map((book) => {
-      const current = computeCurrent(book, data.logsByBookId.get(book.id) ?? []);
-      return putRecord('book', { ...book, progress: { ...book.progress, current } });
-    });
+    .map((book) => putRecord('book', applyLogs(book, data.logsByBookId.get(book.id) ?? [])));
 }

@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/runtime/hooks';
-import { getRetryDelay } from '@/sync/media/createUploadQueue';
+import { getRetryDelay } from '@/sync/getRetryDelay';
 import type { MediaKind } from '@/sync/media/mediaFiles';
 
 interface MediaFile {

@@ -5,16 +5,11 @@ import type { CoreServices, KeyValueStorage, Unsubscribe } from '@/platform/core
 import { createStoredValue } from '@/state/createStoredValue';
 import type { Library } from '@/state/library/openLibrary';
 
+import { getRetryDelay } from '../getRetryDelay';
 import { collectRecordMediaIds, type MediaPurpose } from './mediaFiles';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 /** The answers that sending the same file again cannot change. */
 const REJECTION_STATUSES = [400, 404, 413];
-
-export function getRetryDelay(failureCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-}
 
 export interface UploadQueue {
   /** The files that the server refused. They stay queued and are sent again at the next launch. */
