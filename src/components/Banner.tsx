@@ -8,6 +8,7 @@ import { getToneColors, radii, sizes, spacing, type Tone, useTheme } from '@/the
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   tone?: Tone;
@@ -20,6 +21,7 @@ interface BannerProps {
 export function Banner(props: BannerProps): ReactNode {
   const { tone = 'info', icon: Icon = Info, title, message, action } = props;
   const { foreground, background } = getToneColors(useTheme().colors, tone);
+  const isLargeText = useIsLargeText();
   return (
     <Row
       gap="md"
@@ -27,12 +29,15 @@ export function Banner(props: BannerProps): ReactNode {
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: background }]}
     >
-      <Icon size={19} color={foreground} />
+      {!isLargeText && <Icon size={19} color={foreground} />}
       <Column fill>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         <Text variant="small">{message}</Text>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, !isLargeText && styles.compactAction]}
+          >
             <Text variant="bodyStrong" style={{ color: foreground }}>
               {action.label}
             </Text>
@@ -45,5 +50,6 @@ export function Banner(props: BannerProps): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { padding: 14, borderRadius: radii.tile },
-  action: { minHeight: sizes.touchTarget, marginBottom: -spacing.md, justifyContent: 'center' },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  compactAction: { marginBottom: -spacing.md },
 });

@@ -6,6 +6,7 @@ import { type ColorName, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -41,6 +42,8 @@ export function Button({
   ...props
 }: BaseProps & { icon?: LucideIcon; isCompact?: boolean }): ReactNode {
   const { foreground, color, backgroundColor } = useVariant(variant);
+  const isLargeText = useIsLargeText();
+  const icon = Icon && !isLargeText && <Icon size={18} color={color} />;
   return (
     <Touchable
       aria-label={label}
@@ -49,7 +52,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
       {...props}
     >
-      {isPending ? <ActivityIndicator color={color} /> : Icon && <Icon size={18} color={color} />}
+      {isPending ? <ActivityIndicator color={color} /> : icon}
       <Text variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

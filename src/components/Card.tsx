@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '@/theme';
+import { createStyles, fonts, radii, sizes, spacing } from '@/theme';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export function Card({ onPress, style, ...props }: ViewProps & { onPress?(): void }): ReactNode {
   const styles = useStyles();
@@ -49,12 +50,27 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   );
 }
 
+/** A longer value gets a wider tile and smaller type. */
+const MAX_TILE_VALUE_LENGTH = 5;
+
 /** A large number over its label. Put two or three in a `Row` with `align="stretch"`. */
 export function StatTile({ value, label }: { value: string; label: string }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const maxLength = isLargeText ? MAX_TILE_VALUE_LENGTH - 1 : MAX_TILE_VALUE_LENGTH;
+  const width = { flexGrow: Math.max(MAX_TILE_VALUE_LENGTH, value.length) };
   return (
-    <View accessible aria-label={`${value} ${label}`} style={[styles.card, styles.tile]}>
-      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+    <View
+      accessible
+      aria-label={`${value} ${label}`}
+      style={[styles.card, styles.tile, isLargeText && styles.narrowTile, width]}
+    >
+      <Text
+        variant={value.length > maxLength ? 'heading' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.tileValue}
+      >
         {value}
       </Text>
       <Text variant="gridSmall" color="textMuted">
@@ -73,7 +89,9 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tile: { flex: 1, gap: 2, padding: spacing.md, borderRadius: radii.tile },
+  tile: { flexBasis: 0, gap: 2, padding: spacing.md, borderRadius: radii.tile },
+  narrowTile: { paddingHorizontal: spacing.sm },
+  tileValue: { fontFamily: fonts.display },
   sectionTitle: { flexShrink: 1 },
   sectionAction: {
     minHeight: sizes.touchTarget,

@@ -1,13 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, Platform, ScrollView, View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
+
+/** Keeps part of the previous segment in view when the control scrolls. */
+const SEGMENT_SCROLL_MARGIN = 64;
 
 export interface Option<Value> {
   value: Value;
@@ -27,9 +32,25 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value, number>());
+
+  function scrollToSegment(segment: Value): void {
+    const x = (offsets.current.get(segment) ?? 0) - SEGMENT_SCROLL_MARGIN;
+    scrollView.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }
+
+  function handleLayout(segment: Value, { nativeEvent }: LayoutChangeEvent): void {
+    offsets.current.set(segment, nativeEvent.layout.x);
+    if (segment === value) {
+      scrollToSegment(segment);
+    }
+  }
+
   return (
     <View role="tablist" style={styles.track}>
       <ScrollView
+        ref={scrollView}
         horizontal
         bounces={false}
         keyboardShouldPersistTaps="handled"
@@ -43,7 +64,11 @@ export function SegmentedControl<Value extends string | number>({
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onLayout={(event) => handleLayout(option.value, event)}
+              onPress={() => {
+                scrollToSegment(option.value);
+                onChange(option.value);
+              }}
               style={styles.segmentTarget}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -109,6 +134,7 @@ export function OptionCard(props: ChoiceProps & { description?: string }): React
   const { label, description, icon: Icon, isSelected = false, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -116,7 +142,9 @@ export function OptionCard(props: ChoiceProps & { description?: string }): React
       onPress={onPress}
       style={[styles.optionCard, isSelected && styles.selected]}
     >
-      {Icon && <Icon size={20} color={isSelected ? colors.accent : colors.textMuted} />}
+      {Icon && !isLargeText && (
+        <Icon size={20} color={isSelected ? colors.accent : colors.textMuted} />
+      )}
       <Column fill>
         <Text variant="bodyStrong">{label}</Text>
         {description ? (
@@ -125,7 +153,11 @@ export function OptionCard(props: ChoiceProps & { description?: string }): React
           </Text>
         ) : null}
       </Column>
-      {isSelected && <CircleCheck size={20} color={colors.accent} />}
+      {isSelected ? (
+        <CircleCheck size={20} color={colors.accent} />
+      ) : (
+        !Icon && <Circle size={20} strokeWidth={1.5} color={colors.textMuted} />
+      )}
     </Touchable>
   );
 }

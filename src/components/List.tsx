@@ -62,12 +62,13 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, value, icon, tone, leading, badge, trailing, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  // Large text leaves no room beside the title, so the value and a badge move below it.
+  // Large text needs the whole width, so `leading` moves above it, and `value` and `badge` below.
   const isStacked = useIsLargeText();
   const content = (
     <>
-      {leading ?? (icon && !isStacked && <IconTile icon={icon} tone={tone} size={32} />)}
+      {!isStacked && (leading ?? (icon && <IconTile icon={icon} tone={tone} size={32} />))}
       <Column fill>
+        {isStacked && leading ? <Row style={styles.stackedLeading}>{leading}</Row> : null}
         <Text
           variant={leading ? 'bodyStrong' : 'bodyMedium'}
           color={tone === 'error' ? 'error' : 'text'}
@@ -159,5 +160,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
+  stackedLeading: { paddingVertical: spacing.xs },
   value: { maxWidth: '55%' },
 }));

@@ -29,7 +29,8 @@ export function TextField(props: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
-  const borderColor = error ? colors.error : isFocused ? colors.accent : colors.border;
+  // The accent is too close to the error colour to mark the focus.
+  const borderColor = error ? colors.error : isFocused ? colors.text : colors.border;
 
   return (
     <View style={styles.field}>

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, FormField, Row, Text } from '@/components';
+import { Button, Column, FormField, Row, Text, useIsLargeText } from '@/components';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { useSheet } from '@/features/common/useSheet';
 import { ImageSourceSheet } from '@/features/media/ImageSourceSheet';
 
@@ -26,27 +27,28 @@ export function CoverField({ form: { control } }: FieldsProps): ReactNode {
     coverMediaId,
   };
   return (
-    <Row gap="lg">
-      <BookCover book={book} width={80} />
-      <Column fill gap="sm" align="flex-start">
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Camera}
-          label={t(coverMediaId ? 'form.changeCover' : 'form.addCover')}
-          onPress={sheet.open}
-        />
-        <Text variant="small" color="textMuted">
-          {t('form.coverHint')}
-        </Text>
-      </Column>
+    <>
+      <CoverLayout cover={<BookCover book={book} width={80} />}>
+        <Column gap="sm" align="flex-start">
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Camera}
+            label={t(coverMediaId ? 'form.changeCover' : 'form.addCover')}
+            onPress={sheet.open}
+          />
+          <Text variant="small" color="textMuted">
+            {t('form.coverHint')}
+          </Text>
+        </Column>
+      </CoverLayout>
       <ImageSourceSheet
         {...sheet.control}
         purpose="cover"
         onPick={onChange}
         onRemove={coverMediaId ? () => onChange(null) : undefined}
       />
-    </Row>
+    </>
   );
 }
 
@@ -81,19 +83,23 @@ export function TitleFields({ form: { control, setFocus } }: FieldsProps): React
 
 export function LengthFields({ form: { control } }: FieldsProps): ReactNode {
   const { t } = useTranslation('catalog');
-  return (
+  const isLargeText = useIsLargeText();
+  const fields = (['pageCount', 'chapterCount'] as const).map((name) => (
+    <Column key={name} fill={!isLargeText}>
+      <FormField
+        control={control}
+        name={name}
+        label={t(`form.${name}`)}
+        placeholder={t('form.optional')}
+        inputMode="numeric"
+      />
+    </Column>
+  ));
+  return isLargeText ? (
+    fields
+  ) : (
     <Row gap="md" align="flex-start">
-      {(['pageCount', 'chapterCount'] as const).map((name) => (
-        <Column key={name} fill>
-          <FormField
-            control={control}
-            name={name}
-            label={t(`form.${name}`)}
-            placeholder={t('form.optional')}
-            inputMode="numeric"
-          />
-        </Column>
-      ))}
+      {fields}
     </Row>
   );
 }

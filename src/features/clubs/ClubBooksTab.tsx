@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,6 +59,7 @@ function ReadSections({ club, reads }: { club: Club; reads: ClubRead[] }): React
       >
         {isAdmin && (
           <Button
+            icon={Plus}
             label={t('reads.add')}
             onPress={() => navigation.navigate('ClubReadEditor', { clubId: club.id })}
           />

@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Card, Row, Text } from '@/components';
 import { getReadPhase } from '@/domain/clubs/reads';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { useToday } from '@/runtime/hooks';
 import { spacing } from '@/theme';
 
 import type { Club } from './clubQueries';
-import { CoverLayout } from './CoverLayout';
 import { useClubText } from './useClubText';
 
 const COVER_WIDTH = 64;

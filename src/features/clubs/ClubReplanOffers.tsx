@@ -7,11 +7,11 @@ import { type FollowedRead, listReplanOffers } from '@/domain/clubs/schedule';
 import { getDailyPace } from '@/domain/planning/schedule';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { usePlanText } from '@/features/planning/usePlanText';
 import { useFormat } from '@/i18n/format';
 import { useApi, useLibrary, useToday } from '@/runtime/hooks';
 
-import { CoverLayout } from './CoverLayout';
 import { useClubMutation } from './useClubMutation';
 import { useOpenClubPlan, useProposedSchedule } from './useClubPlan';
 import { acknowledgeEndDate, useClubSchedule } from './useClubSchedule';

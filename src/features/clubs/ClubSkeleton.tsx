@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Card, Column, Row, Skeleton, SkeletonBlock } from '@/components';
-import { radii, sizes } from '@/theme';
 
 export function ClubSkeleton(): ReactNode {
   return (
@@ -16,7 +15,6 @@ export function ClubSkeleton(): ReactNode {
               <SkeletonBlock width="55%" />
             </Column>
           </Row>
-          <SkeletonBlock height={sizes.touchTarget} radius={radii.full} />
         </Card>
       ))}
     </Skeleton>

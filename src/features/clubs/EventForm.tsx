@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -110,6 +111,7 @@ export function EventForm({ clubId, event }: { clubId: string; event?: ClubEvent
         {event && (
           <Button
             variant="destructive"
+            icon={Trash}
             label={t('eventEditor.remove')}
             isPending={editor.isRemoving}
             onPress={editor.confirmRemove}

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Column, Row, Text } from '@/components';
+import { Badge, Card, Row, Text } from '@/components';
 import { countDaysBetween } from '@/domain/dates';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { useAuthorsText } from '@/features/common/useAuthorsText';
 import { useLibrary, useToday } from '@/runtime/hooks';
+import { spacing } from '@/theme';
 
 import type { Club, ClubRead } from './clubQueries';
-import { CoverLayout } from './CoverLayout';
 import { OwnProgress } from './OwnProgress';
 import { ReadMenu } from './ReadMenu';
 import { ReadProposal } from './ReadProposal';
@@ -28,19 +30,24 @@ export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactN
 
   return (
     <Card>
-      <CoverLayout cover={<BookCover book={read.book} width={76} />}>
+      <CoverLayout
+        align="flex-start"
+        cover={<BookCover book={read.book} width={76} />}
+        trailing={
+          <View style={styles.menu}>
+            <ReadMenu club={club} read={read} />
+          </View>
+        }
+      >
         <Text variant="title" numberOfLines={3}>
           {read.book.title}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={2}>
           {authors}
         </Text>
+        <Text variant="label">{text.formatDates(read)}</Text>
         <Row>
-          <Column fill gap="xs" align="flex-start">
-            <Text variant="label">{text.formatDates(read)}</Text>
-            <Badge tone="info" label={countdown} />
-          </Column>
-          <ReadMenu club={club} read={read} />
+          <Badge tone="info" label={countdown} />
         </Row>
       </CoverLayout>
       {ownBook ? (
@@ -51,3 +58,5 @@ export function ReadCard({ club, read }: { club: Club; read: ClubRead }): ReactN
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ menu: { margin: -spacing.sm, marginLeft: -spacing.md } });

@@ -3,6 +3,7 @@ import BookPlus from 'lucide-react-native/icons/book-plus';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -150,6 +151,7 @@ export function ReadForm({ clubId, read, initialDates }: ReadFormProps): ReactNo
         {read && (
           <Button
             variant="destructive"
+            icon={Trash}
             label={t('readEditor.remove')}
             isPending={editor.isRemoving}
             onPress={editor.confirmRemove}

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Column, ListContent, ListGroup, ListItemFrame, ListRow, OptionSheet } from '@/components';
 import type { Target } from '@/domain/highlights/matchBooks';
 import type { BookStatus } from '@/domain/records';
+import { CountTiles } from '@/features/common/CountTiles';
 import { useSheet } from '@/features/common/useSheet';
-import { countLabels, CountTiles } from '@/features/import/CountList';
+import { countLabels } from '@/features/import/CountList';
 import { FileCard } from '@/features/import/FileCard';
 import { PREVIEW_STATUSES, PreviewFrame } from '@/features/import/PreviewFrame';
 import { SkipReasons } from '@/features/import/SkipReasons';
@@ -52,8 +53,8 @@ export function HighlightsPreviewStep(props: HighlightsPreviewStepProps): ReactN
       />
       <CountTiles
         counts={[
-          { label: t('preview.quotes'), count: count - noteCount },
-          { label: t('preview.notes'), count: noteCount },
+          { label: t('preview.quotes', { count: count - noteCount }), count: count - noteCount },
+          { label: t('preview.notes', { count: noteCount }), count: noteCount },
           { label: t('preview.skipped'), count: skippedEntries.length },
         ]}
       />

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ListGroup, ListRow, Row, StatTile } from '@/components';
+import { ListGroup, ListRow } from '@/components';
+import type { Count } from '@/features/common/CountTiles';
 import { useFormat } from '@/i18n/format';
-
-export interface Count {
-  label: string;
-  count: number;
-}
 
 /** Counts how often each label occurs, in order of first occurrence. */
 export function countLabels<Key>(keys: readonly Key[], getLabel: (key: Key) => string): Count[] {
@@ -23,16 +19,5 @@ export function CountList({ counts }: { counts: readonly Count[] }): ReactNode {
         <ListRow key={label} title={label} value={format.formatNumber(count)} />
       ))}
     </ListGroup>
-  );
-}
-
-export function CountTiles({ counts }: { counts: readonly Count[] }): ReactNode {
-  const format = useFormat();
-  return (
-    <Row gap="sm" align="stretch">
-      {counts.map(({ label, count }) => (
-        <StatTile key={label} label={label} value={format.formatNumber(count)} />
-      ))}
-    </Row>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconTile, ListGroup, ListRow } from '@/components';
-import { spacing } from '@/theme';
 
 interface FileCardProps {
   title: string;
@@ -34,4 +33,4 @@ export function FileCard({ title, subtitle, onChange }: FileCardProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ change: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ change: { paddingHorizontal: 0 } });

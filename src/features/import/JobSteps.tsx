@@ -24,10 +24,13 @@ function ProgressStep({
   return (
     <ImportFrame footer={<Button variant="secondary" label={cancelLabel} onPress={onCancel} />}>
       <ScrollContent>
-        <EmptyState icon={FileClock} title={t(`job.${kind}`)} message={t(`job.${kind}Hint`)}>
+        <EmptyState icon={FileClock} title={t(`job.${kind}`)}>
           <ProgressBar fraction={progress.fraction} label={t(`job.${kind}`)} />
           <Text variant="caption" align="center">
             {format.formatAmount(Math.round(progress.fraction * 100), 'percent')}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t(`job.${kind}Hint`)}
           </Text>
         </EmptyState>
       </ScrollContent>

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components';
+import type { Count } from '@/features/common/CountTiles';
 
-import { type Count, CountList } from './CountList';
+import { CountList } from './CountList';
 
 export function SkipReasons({ counts }: { counts: readonly Count[] }): ReactNode {
   const { t } = useTranslation('import');

@@ -83,7 +83,7 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
             label={t('audio.position')}
             fraction={positionMs / Math.max(1, recording.durationMs)}
           />
-          <Text variant="caption">
+          <Text variant="gridSmall" color="textMuted" style={styles.time}>
             {`${formatDuration(positionMs)} / ${formatDuration(recording.durationMs)}`}
           </Text>
         </Column>
@@ -110,4 +110,5 @@ export function RecordingPlayer({ recording, trailing }: RecordingPlayerProps): 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingRight: spacing.xs },
   progress: { paddingTop: spacing.xs },
+  time: { fontVariant: ['tabular-nums'] },
 });

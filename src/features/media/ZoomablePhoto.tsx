@@ -19,7 +19,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Column, IconButton, Row, Text } from '@/components';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { useMediaFile } from './useMediaUri';
 
@@ -78,7 +78,7 @@ export function ZoomablePhoto({ mediaId, width, height, action }: ZoomablePhotoP
   }
 
   return (
-    <View style={[styles.frame, { height }]}>
+    <View style={[styles.frame, { minHeight: height }]}>
       {file.uri ? (
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
@@ -128,6 +128,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  message: { paddingHorizontal: spacing.xxl },
+  message: { padding: spacing.lg, paddingHorizontal: sizes.touchTarget + spacing.md },
   buttons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 }));

@@ -20,9 +20,7 @@ export function PollLinkSection({ poll }: { poll: Poll }): ReactNode {
   });
   return (
     <Section title={t('link.title')}>
-      <Text variant="small" color="textMuted">
-        {t(poll.club ? 'link.clubHint' : 'link.standaloneHint')}
-      </Text>
+      <Text color="textMuted">{t(poll.club ? 'link.clubHint' : 'link.standaloneHint')}</Text>
       <ShareLinkPanel
         url={poll.shareToken && getLinkUrl('poll', poll.shareToken)}
         title={poll.question}

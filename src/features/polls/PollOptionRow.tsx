@@ -4,8 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Text, Touchable } from '@/components';
-import { CoverLayout } from '@/features/clubs/CoverLayout';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { useFormat } from '@/i18n/format';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 

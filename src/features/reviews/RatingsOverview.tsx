@@ -8,7 +8,7 @@ import { Button, Card, EmptyState, Section, Text } from '@/components';
 import type { Book } from '@/domain/records';
 
 import { RatingSummary } from './RatingSummary';
-import { ReviewContent } from './ReviewBody';
+import { ReviewContent } from './ReviewContent';
 import { useDeleteReview } from './useDeleteReview';
 import type { EntryRatings } from './useEntryRatings';
 

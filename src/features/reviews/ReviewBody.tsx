@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, RatingStars, Row, Text, Touchable } from '@/components';
+import { Column, Text, Touchable } from '@/components';
 import { sizes, spacing } from '@/theme';
 
 const MAX_EXCERPT_LENGTH = 280;
@@ -32,21 +32,6 @@ export function ReviewBody({ body }: { body: string }): ReactNode {
           {t('readMore')}
         </Text>
       </Touchable>
-    </Column>
-  );
-}
-
-/** The stars and text of a review. */
-export function ReviewContent(props: {
-  review: { id: string; rating: number; body: string };
-}): ReactNode {
-  const { id, rating, body } = props.review;
-  return (
-    <Column gap="sm">
-      <Row>
-        <RatingStars rating={rating} size={16} />
-      </Row>
-      <ReviewBody key={id} body={body} />
     </Column>
   );
 }

@@ -10,7 +10,7 @@ import { useFormat } from '@/i18n/format';
 import { useToday } from '@/runtime/hooks';
 import { spacing } from '@/theme';
 
-import { ReviewContent } from './ReviewBody';
+import { ReviewContent } from './ReviewContent';
 
 export function ReviewCard({ review }: { review: Schemas['BookReview'] }): ReactNode {
   const format = useFormat();

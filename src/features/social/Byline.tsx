@@ -23,7 +23,7 @@ export function Byline({ reader, detail, isProfileHidden }: BylineProps): ReactN
     <>
       <UserAvatar size={38} user={reader} isImageHidden={isProfileHidden} />
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {useReaderName(reader)}
         </Text>
         <Text variant="small" color="textMuted">

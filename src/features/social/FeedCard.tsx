@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Card, Column, RatingStars, Row, Text, Touchable } from '@/components';
 import { BookCover } from '@/features/common/BookCover';
+import { CoverLayout } from '@/features/common/CoverLayout';
 import { useAuthorsText } from '@/features/common/useAuthorsText';
 import { ReviewBody } from '@/features/reviews/ReviewBody';
 import { useFormat } from '@/i18n/format';
@@ -40,9 +41,8 @@ export function FeedCard({ event, onPressBook }: FeedCardProps): ReactNode {
         <Byline reader={actor} detail={format.formatInstant(event.createdAt, today)} />
         {review && <ReportMenu reader={actor} reviewId={review.id} />}
       </Row>
-      <Touchable onPress={onPressBook} style={styles.book}>
-        <BookCover book={book} width={64} />
-        <Column fill gap="xs">
+      <Touchable onPress={onPressBook}>
+        <CoverLayout cover={<BookCover book={book} width={64} />}>
           <Text variant="caption" color={KIND_COLORS[kind]}>
             {t(`feed.${kind}`, { position })}
           </Text>
@@ -56,7 +56,7 @@ export function FeedCard({ event, onPressBook }: FeedCardProps): ReactNode {
           </Column>
           {kind === 'progress' && <ProgressLine progress={progress} />}
           {review && <RatingStars rating={review.rating} size={16} />}
-        </Column>
+        </CoverLayout>
       </Touchable>
       {review && <ReviewBody key={review.id} body={review.body} />}
     </Card>
@@ -65,5 +65,4 @@ export function FeedCard({ event, onPressBook }: FeedCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingTop: spacing.md },
-  book: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

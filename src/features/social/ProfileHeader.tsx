@@ -1,39 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { Avatar, Badge, Column, Row, Skeleton, SkeletonBlock, StatTile, Text } from '@/components';
+import { Avatar, Badge, Column, Row, Skeleton, SkeletonBlock, Text } from '@/components';
+import { CountTiles } from '@/features/common/CountTiles';
 import { useReaderName } from '@/features/common/useReaderName';
 import { useMediaUri } from '@/features/media/useMediaUri';
 import { useLinkUrl } from '@/features/sharing/useLinkUrl';
-import { useFormat } from '@/i18n/format';
 import { useAccount } from '@/runtime/hooks';
-import { getMaxFontScale, radii, sizes } from '@/theme';
+import { radii, sizes } from '@/theme';
 
 import { FollowButton } from './FollowButton';
 import type { ReaderProfile } from './queries';
 
 const AVATAR_SIZE = 76;
-const MIN_TILE_WIDTH = 86;
 
 function ProfileCounts({ counts }: { counts: NonNullable<ReaderProfile['counts']> }): ReactNode {
   const { t } = useTranslation('social');
-  const format = useFormat();
-  const labelScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('gridSmall'));
+
   const tiles = [
     { label: t('reader.books'), count: counts.reading + counts.finished + counts.want },
     { label: t('lists.followers'), count: counts.followers },
     { label: t('lists.following'), count: counts.following },
   ];
-  return (
-    <Row wrap gap="sm">
-      {tiles.map(({ label, count }) => (
-        <Row key={label} style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * labelScale }}>
-          <StatTile value={format.formatNumber(count)} label={label} />
-        </Row>
-      ))}
-    </Row>
-  );
+  return <CountTiles counts={tiles} />;
 }
 
 export function ProfileHeader(props: { profile: ReaderProfile; token?: string }): ReactNode {

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card, EmptyState } from '@/components';
 import { BookRow } from '@/features/common/BookRow';
 import { PagedList } from '@/features/common/PagedList';
-import { ReviewContent } from '@/features/reviews/ReviewBody';
+import { ReviewContent } from '@/features/reviews/ReviewContent';
 import { spacing } from '@/theme';
 
 import { CardListSkeleton } from './CardListSkeleton';

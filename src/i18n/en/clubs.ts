@@ -5,7 +5,7 @@ export default {
   memberCount_one: '{{count, number}} member',
   memberCount_other: '{{count, number}} members',
   dateRange: '{{start}} to {{end}}',
-  tooLong: 'Use at most {{limit, number}} characters.',
+  tooLong: 'Use {{limit, number}} characters or fewer.',
   errors: {
     admin_only: 'Only an admin can do that.',
     last_admin: 'Make someone else an admin first.',
@@ -29,7 +29,7 @@ export default {
     title: 'Join a club',
     link: 'Club or invite link',
     linkHint: 'Paste the link that someone sent you.',
-    invalidLink: 'That isn’t a club link. It has /club/ or /invite/ in it.',
+    invalidLink: 'That isn’t a club link. Copy the whole link and paste it again.',
     open: 'Find the club',
     invited: 'You’re invited',
     readingList: 'On the reading list',
@@ -55,7 +55,7 @@ export default {
   },
   tabs: { books: 'Books', calendar: 'Calendar', members: 'Members', polls: 'Polls', pace: 'Pace' },
   menu: {
-    report: 'Report club',
+    report: 'Report this club',
     leave: 'Leave club',
     leaveTitle: 'Leave {{name}}?',
     leaveMessage: 'Its dates leave your calendar. Your books, plans and notes stay.',
@@ -111,7 +111,7 @@ export default {
     chooseHint: 'From your library or the catalog',
 
     bookRequired: 'Choose the book to read.',
-    catalogNote: 'If this book isn’t in the catalog yet, this lists it there, without your name.',
+    catalogNote: 'A book that isn’t in the catalog yet gets listed there, without your name.',
     start: 'Starts',
     end: 'Finish by',
     endBeforeStart: 'The finish date can’t be before the start.',

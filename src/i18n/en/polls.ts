@@ -39,7 +39,7 @@ export default {
     membersOnlyMessage: 'Ask whoever sent it for the club’s link. Join, then open this one again.',
   },
   menu: {
-    report: 'Report poll',
+    report: 'Report this poll',
     close: 'Close now',
     closeTitle: 'Close this poll now?',
     closeMessage: 'Voting ends for good, and everyone sees the results.',

@@ -21,7 +21,7 @@ export default {
     ratingRequired: 'Choose from one to five stars.',
     body: 'Your review (optional)',
     placeholder: 'What stayed with you?',
-    tooLong: 'A review can have up to {{limit}} characters.',
+    tooLong: 'Use {{limit}} characters or fewer.',
     publish: 'Publish review',
     update: 'Update review',
     published: 'Review published',

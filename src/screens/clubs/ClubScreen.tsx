@@ -5,7 +5,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BackHeader, Column, IconButton, Screen, SegmentedControl, Text } from '@/components';
+import {
+  BackHeader,
+  Column,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  Text,
+  useIsLargeText,
+} from '@/components';
 import { ClubBooksTab } from '@/features/clubs/ClubBooksTab';
 import { ClubCalendarTab } from '@/features/clubs/ClubCalendarTab';
 import { ClubMembersTab } from '@/features/clubs/ClubMembersTab';
@@ -54,6 +62,7 @@ function ClubDetail({ club, initialTab }: { club: Club; initialTab?: ClubTab }):
   const tab = tabs.find((name) => name === selectedTab) ?? 'books';
   const TabContent = TAB_CONTENTS[tab];
   const editor = isAdmin ? EDITORS[tab] : null;
+  const isNameCompact = useIsLargeText() || club.name.length > MAX_DISPLAY_NAME_LENGTH;
 
   const actions = (
     <>
@@ -78,7 +87,7 @@ function ClubDetail({ club, initialTab }: { club: Club; initialTab?: ClubTab }):
         {text.formatCaption(club)}
       </Text>
       <Text
-        variant={club.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        variant={isNameCompact ? 'title' : 'display'}
         role="heading"
         numberOfLines={2}
         style={styles.name}

@@ -61,7 +61,6 @@ export function ActiveLinksScreen({ navigation }: ScreenProps<'ActiveLinks'>): R
           ListEmptyComponent={
             <EmptyState icon={Link} title={t('links.emptyTitle')} message={t('links.emptyMessage')}>
               <Button
-                variant="tonal"
                 label={t('links.openLibrary')}
                 onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
               />

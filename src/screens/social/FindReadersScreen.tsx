@@ -53,7 +53,6 @@ export function FindReadersScreen({ navigation }: ScreenProps<'FindReaders'>): R
             message={t('search.emptyMessage')}
           >
             <Button
-              variant="tonal"
               label={t('search.shareProfile')}
               onPress={() => navigation.navigate('Privacy')}
             />

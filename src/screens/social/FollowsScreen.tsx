@@ -51,7 +51,7 @@ export function FollowsScreen({ route, navigation }: ScreenProps<'Follows'>): Re
             title={t(`lists.empty.${list}.title`)}
             message={t(`lists.empty.${list}.message`)}
           >
-            <Button variant="tonal" {...nextStep} />
+            <Button {...nextStep} />
           </EmptyState>
         }
       />

@@ -21,13 +21,17 @@
     <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width: 100%; max-width: 460px;">
       <tr>
         <td class="card" align="center" style="padding: 36px 24px; border: 1px solid #dcdce1; border-radius: 22px; background: #ffffff;">
-          <table role="presentation" cellpadding="0" cellspacing="3" aria-hidden="true">
-            <tr valign="bottom">
-              <td><div style="width: 22px; height: 44px; border-radius: 4px; background: #7fb2e5;"></div></td>
-              <td><div style="width: 22px; height: 60px; border-radius: 4px; background: #e9c46a;"></div></td>
-              <td><div style="width: 22px; height: 76px; border-radius: 4px; background: #c8553d;"></div></td>
-            </tr>
-          </table>
+          {# The app's icon, drawn with boxes because mail clients drop SVG. #}
+          <div aria-hidden="true" style="width: 34px; padding: 14px 21px; border-radius: 18px; background: #ff8a4c;">
+            <table role="presentation" cellpadding="0" cellspacing="3" style="width: 34px; padding: 5px 4px 2px; border-radius: 5px 5px 0 0; background: #1c0a00;">
+              <tr valign="bottom">
+                <td><div style="height: 9px; border-radius: 3px; background: #ff8a4c;"></div></td>
+                <td><div style="height: 15px; border-radius: 3px; background: #ff8a4c;"></div></td>
+                <td><div style="height: 22px; border-radius: 3px; background: #ff8a4c;"></div></td>
+              </tr>
+            </table>
+            <div style="border: solid #1c0a00; border-width: 3px 17px 10px; border-bottom-color: #ff8a4c;"></div>
+          </div>
           <p class="accent" style="margin: 20px 0 8px; color: #b93f0b; font: 12px Menlo, Consolas, monospace; letter-spacing: 2px;">PACEMARK</p>
           <h1 class="title" style="margin: 0; color: #121216; font-size: 26px; line-height: 32px; letter-spacing: -0.5px;">{{ content.subject }}</h1>
           <p class="muted" style="margin: 10px 0 26px; color: #55555f; font-size: 16px; line-height: 23px;">{{ content.introduction }}</p>

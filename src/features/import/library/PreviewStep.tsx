@@ -6,8 +6,8 @@ import { Banner, Column, ListContent, ListItemFrame, SegmentedControl, Text } fr
 import type { Candidate, Duplicate, ShelfStatuses } from '@/domain/import/buildPreview';
 import { getStatusFields } from '@/domain/import/createImportedBook';
 import type { SkippedRow, Warning } from '@/domain/import/rows';
+import { CountTiles } from '@/features/common/CountTiles';
 
-import { CountTiles } from '../CountList';
 import { PREVIEW_STATUSES, PreviewFrame } from '../PreviewFrame';
 import { StepHeading } from '../StepHeading';
 import { CandidateItem, DuplicateItem, SkippedItem, WarningItem } from './RowItems';
