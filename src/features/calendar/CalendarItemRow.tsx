@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconButton, IconTile, ListRow } from '@/components';
+import { Badge, IconButton, IconTile, ListRow, useIsLargeText } from '@/components';
 import type { CalendarItem, MilestoneItem } from '@/domain/calendar/items';
 import { getDueAmount } from '@/domain/calendar/totals';
 import type { AlertTarget } from '@/domain/records';
@@ -64,6 +64,7 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { title, description } = useItemText()(item);
   const parts = isDateShown
     ? [format.formatRelativeDate(item.date, today), description]
@@ -93,12 +94,11 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
   ) {
     parts.push(t('markers.missed'));
   }
-  return (
-    <BookRow
-      book={item.book}
-      subtitle={parts.join(' · ')}
-      trailing={item.kind === 'milestone' ? <MilestoneAction item={item} /> : alertButton}
-      onPress={() => navigation.navigate('Book', { bookId: item.book.id })}
-    />
-  );
+  const row = {
+    subtitle: parts.join(' · '),
+    trailing: item.kind === 'milestone' ? <MilestoneAction item={item} /> : alertButton,
+    onPress: () => navigation.navigate('Book', { bookId: item.book.id }),
+  };
+  // Between the cover and the action, large text has too little width for a long word.
+  return isLargeText ? <ListRow {...row} title={title} /> : <BookRow {...row} book={item.book} />;
 }

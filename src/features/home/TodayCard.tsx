@@ -55,12 +55,16 @@ function useSummaryText({ summary, milestones }: HomeData): { title: string; mes
           message: t('due.milestonesDone', { done, count }),
         };
       }
+      const formatFigure = (amount: number) =>
+        read.unit === 'percent'
+          ? format.formatAmount(amount, read.unit)
+          : format.formatNumber(amount);
       return {
         title: t('due.title', { amount: format.formatAmount(remaining.amount, remaining.unit) }),
         message: t('due.message', {
           count,
-          read: format.formatNumber(read.amount),
-          goal: format.formatNumber(read.amount + remaining.amount),
+          read: formatFigure(read.amount),
+          goal: formatFigure(read.amount + remaining.amount),
         }),
       };
     }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ProgressBar, RatingStars, Text, Touchable } from '@/components';
+import { Column, ProgressBar, RatingStars, Text, Touchable, useIsLargeText } from '@/components';
 import { getDisplayStatus, getProgressFraction } from '@/domain/library/status';
 import type { Book } from '@/domain/records';
 import { BookCover } from '@/features/common/BookCover';
@@ -36,6 +36,7 @@ export function LibraryTile({ book, width }: { book: Book; width: number }): Rea
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const subtitle = useBookFact(book) ?? book.authors[0] ?? '';
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <Touchable
       aria-label={`${book.title}, ${subtitle}`}
@@ -54,7 +55,7 @@ export function LibraryTile({ book, width }: { book: Book; width: number }): Rea
           <Text variant="label" numberOfLines={1}>
             {book.title}
           </Text>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
+          <Text variant="small" color="textMuted" numberOfLines={lineCount}>
             {subtitle}
           </Text>
           {book.rating !== null && <RatingStars rating={book.rating} size={12} />}

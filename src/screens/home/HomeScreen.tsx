@@ -2,7 +2,15 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListGroup, Screen, ScrollContent, Section, TabHeader } from '@/components';
+import {
+  IconButton,
+  ListGroup,
+  Screen,
+  ScrollContent,
+  Section,
+  TabHeader,
+  useIsLargeText,
+} from '@/components';
 import { getClubDay } from '@/domain/calendar/items';
 import { selectHomeData } from '@/domain/home/selectHomeData';
 import { QuoteOfTheDayCard } from '@/features/annotations/QuoteOfTheDayCard';
@@ -23,6 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation('home');
   const format = useFormat();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const data = useLibrary((state) => state);
   const home = useMemo(() => selectHomeData(data, today), [data, today]);
   const hasBooks = data.books.size > 0;
@@ -50,7 +59,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     <Screen
       header={
         <TabHeader
-          caption={format.formatDate(today, 'long')}
+          caption={format.formatDate(today, isLargeText ? undefined : 'long')}
           title={t('title')}
           actions={actions}
         />

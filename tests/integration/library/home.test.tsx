@@ -76,6 +76,14 @@ test('a percent milestone tells its target from its amount', async () => {
   expect(await screen.findByText('Read to 20% · 10% to go')).toBeOnTheScreen();
 });
 
+test('a day’s total in percent carries its unit', async () => {
+  const progress = { unit: 'percent', total: 100, current: 0 } as const;
+
+  await openHome(addPlan(buildHistory([[-1, 10]], { progress }), -1, 8));
+
+  expect(await screen.findByText('0% of 10% read today')).toBeOnTheScreen();
+});
+
 test('one tap logs the milestone and completes the day', async () => {
   await openHome(buildPlanned());
 
