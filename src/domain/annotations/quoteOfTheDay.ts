@@ -18,7 +18,10 @@ function getRank(quote: Annotation, dateHash: number): number {
 }
 
 /** Returns the favourite with the lowest key, or else the quote with it. Ids break ties. */
-function pickLowest(quotes: Annotation[], getKey: (quote: Annotation) => number): Annotation | null {
+function pickLowest(
+  quotes: Annotation[],
+  getKey: (quote: Annotation) => number,
+): Annotation | null {
   const favorites = quotes.filter((quote) => quote.isFavorite);
   let lowest: Annotation | null = null;
   let lowestKey = 0;
@@ -43,7 +46,9 @@ export function getQuoteOfTheDay(
   annotations: ReadonlyMap<string, Annotation>,
   date: CalendarDate,
 ): Annotation | null {
-  const quotes = [...annotations.values()].filter(({ type, text }) => type === 'quote' && text !== '');
+  const quotes = [...annotations.values()].filter(
+    ({ type, text }) => type === 'quote' && text !== '',
+  );
   const cutoff = new Date(Date.parse(date) - MAX_UTC_OFFSET_MS).toISOString();
   const earlierQuotes = quotes.filter((quote) => quote.createdAt < cutoff);
   const dateHash = hashText(date);

@@ -1,6 +1,8 @@
-import { addDays } from '../dates';
+import { addDays, countDaysBetween } from '../dates';
+import { getDisplayStatus } from '../library/status';
+import { listMilestones } from '../planning/milestones';
 import { isDateExcluded } from '../planning/readingDays';
-import type { CalendarDate, LibraryData } from '../records';
+import type { Book, CalendarDate, LibraryData, Plan } from '../records';
 import { listReadingDaysOfBook } from './dailyReading';
 
 export type StreakData = Pick<LibraryData, 'books' | 'plans' | 'logsByBookId'>;
@@ -33,30 +35,47 @@ function indexActivity({ books, logsByBookId }: StreakData) {
   return { loggedDates: bookIdsByDate.keys(), isActive };
 }
 
-/** A rest day lies within at least one plan, and no plan that runs then asks for reading. */
-function createRestDayTest({ books, plans }: StreakData): DateTest {
-  const spans = [...plans.values()].flatMap(({ id, schedule, archivedMilestones }) => {
-    const book = books.get(id);
-    if (!book || !schedule || (book.status === 'reading' && book.isPaused)) {
-      return [];
-    }
-    const archived = archivedMilestones.filter(({ readIndex }) => readIndex === book.readIndex);
-    const first = archived[0]?.date ?? schedule.startDate;
-    const last = (book.status === 'finished' && book.finishedAt) || schedule.endDate;
-    return [{ first, last, schedule, archived }];
-  });
+/** A replaced schedule's weekdays off are not stored, but leave gaps of at most this length. */
+const MAX_WEEKDAY_GAP = 7;
+const LATEST_DATE = '9999-12-31';
 
-  return (date) => {
-    const running = spans.filter(({ first, last }) => first <= date && date <= last);
-    return (
-      running.length > 0 &&
-      running.every(({ schedule, archived }) =>
-        date < schedule.startDate
-          ? isDateExcluded(schedule, date) && archived.every((past) => past.date !== date)
-          : schedule.milestones.every((milestone) => milestone.date !== date),
-      )
+/** Whether `date` falls between two of the sorted `dates` that are at most a week apart. */
+function isInWeekdayGap(dates: readonly CalendarDate[], date: CalendarDate): boolean {
+  const index = dates.findIndex((candidate) => candidate > date);
+  return index > 0 && countDaysBetween(dates[index - 1]!, dates[index]!) <= MAX_WEEKDAY_GAP;
+}
+
+function isDayOff(
+  book: Book,
+  { schedule }: Plan,
+  firstDate: CalendarDate,
+  date: CalendarDate,
+): boolean {
+  if (!schedule || getDisplayStatus(book) === 'paused') {
+    return false;
+  }
+  const lastDate = (book.status === 'finished' && book.finishedAt) || schedule.endDate;
+  return date < schedule.startDate
+    ? firstDate <= date && isDateExcluded(schedule, date)
+    : date <= lastDate;
+}
+
+/** A rest day lies within at least one plan, and no plan has a milestone on it. */
+function createRestDayTest({ books, plans }: StreakData): DateTest {
+  const spans = [...plans.values()].flatMap((plan) => {
+    const book = books.get(plan.id);
+    return book
+      ? [{ book, plan, dates: listMilestones(book, plan, LATEST_DATE).map(({ date }) => date) }]
+      : [];
+  });
+  const milestoneDates = new Set(spans.flatMap(({ dates }) => dates));
+
+  return (date) =>
+    !milestoneDates.has(date) &&
+    spans.some(
+      ({ book, plan, dates }) =>
+        isDayOff(book, plan, dates[0] ?? LATEST_DATE, date) || isInWeekdayGap(dates, date),
     );
-  };
 }
 
 /** Counts the days of reading in the streak that reaches `lastDate`. Rest days count for nothing. */

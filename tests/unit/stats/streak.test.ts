@@ -1,5 +1,8 @@
+import { removePlan, replanBooks } from '@/domain/planning/replan';
+import { changeStatus } from '@/domain/progress/changeStatus';
 import { computeCurrentStreak, computeLongestStreak } from '@/domain/stats/streak';
 
+import { LibrarySimulator } from '../../../dev/LibrarySimulator';
 import { addPlan, buildData, buildHistory, type History } from '../../support/readingHistory';
 import { buildLog, TODAY } from '../../support/records';
 
@@ -42,6 +45,23 @@ test('is broken by a day without reading', () => {
 
 test('continues over days that every plan excludes', () => {
   expect(getStreak(addPlan(buildWeekdayHistory(), -4, 10, WEEKENDS_OFF))).toBe(3);
+});
+
+test.each([
+  ['reading on weekends too', (bookId: string) => replanBooks([bookId], 'addWeekdays')],
+  ['removing the plan', removePlan],
+  ['pausing', (bookId: string) => changeStatus(bookId, 'paused')],
+])('keeps an earlier weekend off after %s', (_, edit) => {
+  const library = new LibrarySimulator('2027-01-08');
+  const bookId = library.addBook();
+  library.planBook(bookId, { startDate: library.today, dailyPace: 10, ...WEEKENDS_OFF });
+  library.logProgress(bookId, 10);
+  library.advanceDays(3);
+  library.logProgress(bookId, 20);
+
+  library.commit(edit(bookId));
+
+  expect(computeCurrentStreak(library.data, library.today)).toBe(2);
 });
 
 test('is broken by a day that only one of two plans excludes', () => {
