@@ -2,7 +2,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { TypedRecord } from '@/domain/changes';
-import { computeCurrent } from '@/domain/progress/logs';
+import { reconcileProgress } from '@/domain/progress/logs';
 import { getRecordKey, type StoredRecord } from '@/state/library/storedRecord';
 
 import { getFieldValue, setFieldValues } from './dirtyFields';
@@ -44,11 +44,11 @@ function recomputeProgress(
     }
     const book = stored.record;
     const logs = descendants.flatMap(({ type, record }) => (type === 'log' ? [record] : []));
-    const current = computeCurrent(book, logs);
-    if (current !== book.progress.current) {
+    const progress = reconcileProgress(book, logs);
+    if (!isEqual(progress, book.progress)) {
       records.set(key, {
         ...stored,
-        record: { ...book, progress: { ...book.progress, current } },
+        record: { ...book, progress },
         dirtyFields: { ...stored.dirtyFields, progress: createTimestamp() },
       });
     }

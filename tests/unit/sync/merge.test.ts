@@ -1,3 +1,4 @@
+import { editBook } from '@/domain/catalog/editBook';
 import { putRecord, updateBook, updateProfile } from '@/domain/changes';
 import { addDays, getLocalDate } from '@/domain/dates';
 import { logProgress } from '@/domain/progress/logProgress';
@@ -39,6 +40,17 @@ test('a note from one device and progress from another both survive', async () =
 
   expect(getBook(phone)).toMatchObject({ notes: 'Lent to Sam', progress: { current: 40 } });
   expect(getBook(tablet)).toEqual(getBook(phone));
+});
+
+test('a new page count from one device survives a later log from another', async () => {
+  const { phone, tablet } = await openPair();
+  await phone.edit(editBook(book.id, { pageCount: 450 }));
+  await phone.sync();
+  await tablet.edit(logProgress(book.id, { value: 40 }));
+
+  await syncInTurn(tablet, phone, phone, tablet);
+
+  expect(getBook(tablet)?.progress).toEqual({ unit: 'pages', total: 450, current: 40 });
 });
 
 test('settings reach the other device', async () => {
