@@ -10,17 +10,15 @@ from django.db.models import Exists, ManyToOneRel, OuterRef, Q, QuerySet
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ValidationError
 
-from accounts.locks import acquire_transaction_lock
 from accounts.models import User
+from catalog.locks import lock_catalog, lock_matching_keys
 from catalog.matching import EntryIndex
 from catalog.models import CatalogBook
 from catalog.serializers import EditionSerializer
 from library.bulk import copy_rows
 from library.models import UserBook
 
-# Matching uses two alternative keys, which one unique constraint cannot express.
-WRITE_LOCK = "catalog-entries"
-# Every user's push can wait for WRITE_LOCK, so a deletion holds it for one batch at a time.
+# A deletion locks the whole catalog, so it commits one batch at a time.
 DELETION_BATCH_SIZE = 500
 # Shared, because constructing a serializer costs more than validating with it.
 EDITION_SERIALIZER = EditionSerializer()
@@ -50,7 +48,9 @@ def link_books(user: User, books: list[UserBook]) -> None:
     unlinked_books = [book for book in books if book.catalog_book_id not in valid_ids]
     if not unlinked_books:
         return
-    entries = _store_entries([_describe_book(user, book) for book in unlinked_books])
+    candidates = [_describe_book(user, book) for book in unlinked_books]
+    lock_matching_keys(candidates)
+    entries = _store_entries(candidates)
     for book, entry in zip(unlinked_books, entries, strict=True):
         book.catalog_book_id = entry.id
 
@@ -58,6 +58,7 @@ def link_books(user: User, books: list[UserBook]) -> None:
 @transaction.atomic
 def find_or_create_entry(user: User, edition: dict[str, Any]) -> CatalogBook:
     """Return the listed entry for `edition`, the validated data of an EditionSerializer."""
+    lock_catalog()
     [entry] = _store_entries([_build_candidate(user, edition, is_listed=True)])
     return CatalogBook.objects.get(id=entry.id)
 
@@ -67,7 +68,7 @@ def list_entry(catalog_book: CatalogBook, user: User) -> None:
     """List an unlisted entry, described by the copy of `user` instead of its first importer's."""
     if catalog_book.is_listed:
         return
-    acquire_transaction_lock(WRITE_LOCK)
+    lock_catalog()
     catalog_book.refresh_from_db()
     if catalog_book.is_listed:
         return
@@ -103,7 +104,7 @@ def delete_unused_entries(entry_ids: list[UUID]) -> None:
             unused_entries = unused_entries.exclude(Exists(rows))
     for start in range(0, len(entry_ids), DELETION_BATCH_SIZE):
         with transaction.atomic():
-            acquire_transaction_lock(WRITE_LOCK)
+            lock_catalog()
             unused_entries.filter(id__in=entry_ids[start : start + DELETION_BATCH_SIZE]).delete()
 
 
@@ -124,8 +125,10 @@ def _build_candidate(user: User, edition: dict[str, Any], *, is_listed: bool) ->
 
 
 def _store_entries(candidates: Sequence[CatalogBook]) -> list[CatalogBook]:
-    """Return the entry of each unsaved candidate, creating and listing entries as needed."""
-    acquire_transaction_lock(WRITE_LOCK)
+    """Return the entry of each unsaved candidate, creating and listing entries as needed.
+
+    The caller holds a lock from `catalog.locks` that covers `candidates`.
+    """
     index = EntryIndex(candidates)
     entries = []
     new_entries = []

@@ -75,6 +75,16 @@ class UserBook(SyncedRecord):
     share_token = models.CharField(max_length=SHARE_TOKEN_LENGTH, unique=True, null=True)
     created_at = models.DateTimeField(default=timezone.now)
 
+    class Meta(SyncedRecord.Meta):
+        indexes = [
+            *SyncedRecord.Meta.indexes,
+            models.Index(
+                fields=["cover_media_id"],
+                name="userbook_cover",
+                condition=models.Q(cover_media_id__isnull=False),
+            ),
+        ]
+
     def __str__(self) -> str:
         return self.title
 

@@ -2,6 +2,7 @@ import { putRecord } from '@/domain/changes';
 
 import { createEmail, type Phone } from '../../dev/browser/Phone';
 import { readLatestLink, signIn } from '../../dev/signIn';
+import { waitUntil } from '../../dev/stack/network';
 import { openPhone, origin } from '../support/phones';
 import { buildBook } from '../support/records';
 
@@ -91,5 +92,7 @@ test('deleting the account on the web page signs the phone out', async () => {
 
   await phone.page.reload();
   await phone.getText(/Finish the books you start/).waitFor();
-  expect(await phone.page.evaluate(() => window.pacemark.services.secureStorage.read())).toBeNull();
+  await waitUntil('an empty secure storage', () =>
+    phone.page.evaluate(async () => (await window.pacemark.services.secureStorage.read()) === null),
+  );
 });
