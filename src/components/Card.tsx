@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, fonts, radii, sizes, spacing } from '@/theme';
+import { createStyles, fonts, radii, sizes, spacing, typography } from '@/theme';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -91,7 +91,7 @@ const useStyles = createStyles((colors) => ({
   },
   tile: { flexBasis: 0, gap: 2, padding: spacing.md, borderRadius: radii.tile },
   narrowTile: { paddingHorizontal: spacing.sm },
-  tileValue: { fontFamily: fonts.display },
+  tileValue: { fontFamily: fonts.display, lineHeight: typography.title.lineHeight },
   sectionTitle: { flexShrink: 1 },
   sectionAction: {
     minHeight: sizes.touchTarget,

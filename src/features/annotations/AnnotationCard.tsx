@@ -6,7 +6,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Column, IconButton, Row, Text, Touchable } from '@/components';
+import {
+  Badge,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '@/components';
 import { setFavorite } from '@/domain/annotations/favorites';
 import { getLocalDate } from '@/domain/dates';
 import type { Annotation, Book } from '@/domain/records';
@@ -49,6 +58,8 @@ export function AnnotationCard({ annotation, book, onOpenMenu }: AnnotationCardP
   const styles = useStyles();
   const navigation = useNavigation();
   const commit = useCommit();
+  const isPhotoWide = useIsLargeText() || text === '';
+  const Stack = isPhotoWide ? Column : Row;
   const date = useFormat().formatRelativeDate(getLocalDate(new Date(createdAt)), useToday());
   const details = [usePositionLabel()(annotation), date].filter(Boolean).join(' · ');
 
@@ -76,17 +87,17 @@ export function AnnotationCard({ annotation, book, onOpenMenu }: AnnotationCardP
         onPress={() => navigation.navigate('AnnotationEditor', { annotationId: id })}
         style={styles.body}
       >
-        <Row gap="md" align="flex-start">
+        <Stack gap="md" align={isPhotoWide ? 'stretch' : 'flex-start'}>
           {text !== '' && (
-            <Column fill>
+            <Column fill={!isPhotoWide}>
               <Text variant={type === 'quote' ? 'quote' : 'body'} numberOfLines={6}>
                 {getExcerpt(text)}
               </Text>
             </Column>
           )}
-          {imageMediaId ? <Thumbnail mediaId={imageMediaId} isWide={text === ''} /> : null}
+          {imageMediaId ? <Thumbnail mediaId={imageMediaId} isWide={isPhotoWide} /> : null}
           {text === '' && !imageMediaId && <Text color="textMuted">{t('recording')}</Text>}
-        </Row>
+        </Stack>
         <Row gap="sm">
           {book && <BookCover book={book} width={24} />}
           <Column fill>

@@ -59,7 +59,7 @@ function PaceReport({
       <Row gap="sm" align="stretch">
         <StatTile value={format.formatNumber(figures.readerCount)} label={t('pace.readers')} />
         <StatTile value={format.formatAmount(median, 'percent')} label={t('pace.median')} />
-        <StatTile value={format.formatAmount(scheduled, 'percent')} label={t('pace.target')} />
+        <StatTile value={format.formatAmount(scheduled, 'percent')} label={t('pace.schedule')} />
       </Row>
       <Card>
         <Text variant="heading" role="heading">

@@ -19,7 +19,7 @@ export function CoverLayout({
 }: CoverLayoutProps): ReactNode {
   const isStacked = useIsLargeText() && Boolean(cover);
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="md" align={align}>
         {cover}
         <Column fill gap="xs">
@@ -27,7 +27,7 @@ export function CoverLayout({
         </Column>
         {trailing}
       </Row>
-      {isStacked && children}
+      {isStacked && <Column gap="xs">{children}</Column>}
     </Column>
   );
 }

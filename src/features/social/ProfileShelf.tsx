@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
   useContentLayout,
+  useIsLargeText,
 } from '@/components';
 import { getDisplayStatus } from '@/domain/library/status';
 import type { BookStatus } from '@/domain/records';
@@ -22,7 +23,6 @@ import { ProgressLine } from './ProgressLine';
 import { type ProfileScope, useReaderBooks, type VisibleBook } from './queries';
 import { useBookOpener } from './useBookOpener';
 
-const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 130;
 
 function ShelfBook({ book, width }: { book: VisibleBook; width: number }): ReactNode {
@@ -58,7 +58,8 @@ export function ProfileShelf({ scope, status, header }: ProfileShelfProps): Reac
   const query = useReaderBooks(scope, status);
   const { openBook, bookSheet } = useBookOpener();
   const { contentWidth } = useContentLayout();
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_COLUMN_WIDTH));
+  const minColumnCount = useIsLargeText() ? 2 : 3;
+  const columnCount = Math.max(minColumnCount, Math.floor(contentWidth / PREFERRED_COLUMN_WIDTH));
   const width = (contentWidth - spacing.md * (columnCount - 1)) / columnCount;
   // The list's cells are equally wide, so each column takes a growing share of the gaps.
   const getIndent = (index: number) => ((index % columnCount) * spacing.md) / columnCount;

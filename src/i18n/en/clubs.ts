@@ -188,7 +188,6 @@ export default {
     median: 'Median',
     middleHalf: 'Middle half',
     schedule: 'Schedule',
-    target: 'Target',
     ahead: 'The club is ahead of schedule',
     onSchedule: 'The club is on schedule',
     behind: 'The club is taking its time',

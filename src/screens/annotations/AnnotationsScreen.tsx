@@ -10,6 +10,7 @@ import {
   EmptyState,
   FLOATING_BUTTON_SIZE,
   FloatingButton,
+  ListCell,
   ListContent,
   Screen,
   Text,
@@ -69,6 +70,7 @@ export function AnnotationsScreen({ route, navigation }: ScreenProps<'Annotation
       }
     >
       <ListContent
+        CellRendererComponent={ListCell}
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
