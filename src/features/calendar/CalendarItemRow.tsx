@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconButton, IconTile, ListRow, useIsLargeText } from '@/components';
+import { Badge, IconButton, IconTile, ListRow } from '@/components';
 import type { CalendarItem, MilestoneItem } from '@/domain/calendar/items';
 import { getDueAmount } from '@/domain/calendar/totals';
 import type { AlertTarget } from '@/domain/records';
@@ -32,17 +32,20 @@ function ItemAlertButton({ item, title }: { item: CalendarItem; title: string })
   ) : null;
 }
 
+function MilestoneBadge({ item: { milestone } }: { item: MilestoneItem }): ReactNode {
+  const { t } = useTranslation('calendar');
+  const { state } = milestone;
+  return <Badge label={t(`markers.${state}`)} tone={state === 'done' ? 'success' : 'warning'} />;
+}
+
 /** A milestone that is due today or was missed is logged on its own date; a later one has an alert. */
 function MilestoneAction({ item }: { item: MilestoneItem }): ReactNode {
   const { t } = useTranslation('calendar');
   const format = useFormat();
   const today = useToday();
   const { logMilestone } = useProgressActions();
-  const { state, isArchived, targetValue, unit } = item.milestone;
+  const { state, targetValue, unit } = item.milestone;
 
-  if (state === 'done' || isArchived) {
-    return <Badge label={t(`markers.${state}`)} tone={state === 'done' ? 'success' : 'warning'} />;
-  }
   if (item.date > today) {
     return <ItemAlertButton item={item} title={item.book.title} />;
   }
@@ -64,7 +67,6 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const isLargeText = useIsLargeText();
   const { title, description } = useItemText()(item);
   const parts = isDateShown
     ? [format.formatRelativeDate(item.date, today), description]
@@ -94,11 +96,16 @@ export function CalendarItemRow(props: { item: CalendarItem; isDateShown?: boole
   ) {
     parts.push(t('markers.missed'));
   }
-  const row = {
-    subtitle: parts.join(' · '),
-    trailing: item.kind === 'milestone' ? <MilestoneAction item={item} /> : alertButton,
-    onPress: () => navigation.navigate('Book', { bookId: item.book.id }),
-  };
-  // Between the cover and the action, large text has too little width for a long word.
-  return isLargeText ? <ListRow {...row} title={title} /> : <BookRow {...row} book={item.book} />;
+  const isMilestone = item.kind === 'milestone';
+  const isClosed = isMilestone && (item.milestone.state === 'done' || item.milestone.isArchived);
+  const action = isMilestone ? <MilestoneAction item={item} /> : alertButton;
+  return (
+    <BookRow
+      book={item.book}
+      subtitle={parts.join(' · ')}
+      badge={isClosed ? <MilestoneBadge item={item} /> : undefined}
+      trailing={isClosed ? undefined : action}
+      onPress={() => navigation.navigate('Book', { bookId: item.book.id })}
+    />
+  );
 }
