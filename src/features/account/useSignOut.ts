@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Confirmation, useConfirm } from '@/components';
+import { useDraftStore } from '@/features/annotations/useDraftStore';
 import { useAccount, useRuntime } from '@/runtime/hooks';
 import { listPendingRecords } from '@/sync/pendingRecords';
 
@@ -20,16 +21,20 @@ export function useSignOut(): SignOut {
   const { t } = useTranslation('account');
   const { session } = useRuntime();
   const { library, sync, media } = useAccount();
+  const draftStore = useDraftStore();
   const confirm = useConfirm();
 
   const countUnsyncedRecords = () => listPendingRecords(library.records).length;
 
-  function describeLosses(): string[] {
+  async function describeLosses(): Promise<string[]> {
+    // Unreadable drafts must not prevent signing out.
+    const draftCount = (await draftStore.load().catch(() => [])).length;
     const changeCount = countUnsyncedRecords();
     const uploadCount = media.countPending();
     return [
       ...(changeCount > 0 ? [t('signOut.changes', { count: changeCount })] : []),
       ...(uploadCount > 0 ? [t('signOut.uploads', { count: uploadCount })] : []),
+      ...(draftCount > 0 ? [t('signOut.drafts', { count: draftCount })] : []),
     ];
   }
 
@@ -38,7 +43,7 @@ export function useSignOut(): SignOut {
       if (countUnsyncedRecords() > 0) {
         await sync.syncNow();
       }
-      const losses = describeLosses();
+      const losses = await describeLosses();
       const hasLosses = losses.length > 0;
       const outcome = t(hasLosses ? 'signOut.lossWarning' : 'signOut.message');
       return confirm({

@@ -12,7 +12,7 @@ interface CommitFeedback {
   undo?: BuildChanges;
 }
 
-export type Commit = (build: BuildChanges, feedback?: CommitFeedback) => Promise<boolean>;
+type Commit = (build: BuildChanges, feedback?: CommitFeedback) => Promise<boolean>;
 
 /** Commits changes and shows the outcome. Resolves to false when the write failed. */
 export function useCommit(): Commit {

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createSharedDraft } from '@/domain/annotations/draft';
 import { putRecord } from '@/domain/changes';
 import { readSessions } from '@/runtime/storedSessions';
+import { createDraftStore } from '@/state/createDraftStore';
 
 import { createRouter } from '../../../dev/fakes/router';
 import { buildBook } from '../../support/records';
@@ -26,6 +28,13 @@ describe('signing out', () => {
     await renderApp({ changes, path: 'settings' });
     await press('Sign out');
     expect(await screen.findByText(/2 changes haven’t synced yet/)).toBeOnTheScreen();
+  });
+
+  test('an annotation draft is counted in the warning', async () => {
+    const app = await renderApp({ path: 'settings' });
+    await createDraftStore(app.getAccount().storage).save(createSharedDraft('Call me Ishmael.'));
+    await press('Sign out');
+    expect(await screen.findByText(/1 annotation draft hasn’t been saved/)).toBeOnTheScreen();
   });
 
   test('a pending upload is counted in the warning', async () => {

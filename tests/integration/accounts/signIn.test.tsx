@@ -126,7 +126,7 @@ describe('opening a link while signed in', () => {
     const account = app.getAccount();
     await app.openLink('sign-in/token');
     await press('Stay signed in');
-    await waitFor(() => expect(screen.queryByText('Switch accounts?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Switch accounts?')).not.toBeOnTheScreen());
     expect(app.getAccount()).toBe(account);
   });
 

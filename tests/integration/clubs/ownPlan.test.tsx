@@ -124,7 +124,7 @@ describe('a moved end date', () => {
 
     await press('Keep my plan');
 
-    await waitFor(() => expect(screen.queryByText('Keep my plan')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Keep my plan')).not.toBeOnTheScreen());
     expect(getData().plans.get(book.id)).toEqual(plan);
   });
 });
