@@ -21,11 +21,11 @@ class PaceFigures:
 
 
 def compute_pace(read: ClubRead) -> PaceFigures | None:
-    """Return None, and so not even the count, when fewer than `MIN_READER_COUNT` opted in."""
+    """Return None, without even the count, when fewer than `MIN_READER_COUNT` members follow."""
     percents = [_get_percent(*row) for row in read.opt_ins.values_list(*PROGRESS_COLUMNS)]
-    percents += read.former_followers.values_list("percent", flat=True)
     if len(percents) < MIN_READER_COUNT:
         return None
+    percents += read.former_followers.values_list("percent", flat=True)
     quartiles = statistics.quantiles(percents, n=4, method="inclusive")
     return PaceFigures(len(percents), *map(_round_percent, quartiles))
 
