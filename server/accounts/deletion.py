@@ -23,7 +23,7 @@ def delete_account(user: User) -> None:
     hand_over_clubs(user)
     entry_ids = list_deletable_entry_ids(user)
     # The slow step precedes the ones that lock catalog rows, which other users write too.
-    user.userbook_set.all().delete()
+    user.userbook_set.only("id", "user").delete()
     detach_covers(user)
     user.delete()
     transaction.on_commit(lambda: delete_unused_entries(entry_ids), robust=True)

@@ -95,7 +95,7 @@ def detach_covers(user: User) -> None:
 
 def delete_unused_entries(entry_ids: list[UUID]) -> None:
     """Delete those of `entry_ids` that no row of any model refers to."""
-    unused_entries = CatalogBook.objects.all()
+    unused_entries = CatalogBook.objects.only("id")
     for relation in CatalogBook._meta.get_fields(include_hidden=True):
         if isinstance(relation, ManyToOneRel):
             rows = relation.field.model._base_manager.filter(
