@@ -16,12 +16,6 @@ export interface PhoneOptions {
 
 type Role = Parameters<Page['getByRole']>[0];
 
-/**
- * react-native-web measures in a timer, so it can report the layout of a row that FlashList has
- * already removed. FlashList throws inside that timer, which leaves the list intact.
- */
-const LATE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
-
 export function createEmail(): string {
   return `reader-${randomUUID()}@pacemark.test`;
 }
@@ -35,11 +29,7 @@ export class Phone {
     readonly page: Page,
     readonly origin: string,
   ) {
-    page.on('pageerror', (error) => {
-      if (error.message !== LATE_LAYOUT_MESSAGE) {
-        this.errors.push(error);
-      }
-    });
+    page.on('pageerror', (error) => this.errors.push(error));
   }
 
   static async open(browser: Browser, origin: string, options: PhoneOptions = {}): Promise<Phone> {

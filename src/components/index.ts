@@ -13,7 +13,6 @@ export * from './ErrorBoundary';
 export * from './FieldError';
 export * from './HeaderStack';
 export * from './List';
-export * from './ListCell';
 export * from './MonthGrid';
 export * from './Progress';
 export * from './Rating';

@@ -4,6 +4,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { ListCell } from '../ListCell';
 import { useContentLayout } from './useContentLayout';
 
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
@@ -26,6 +27,7 @@ export function ListContent<Item>({
   const { padding } = useContentLayout();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

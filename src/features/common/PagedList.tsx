@@ -2,7 +2,7 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import type { PagedQuery } from '@/api/usePagedQuery';
-import { ListCell, ListContent } from '@/components';
+import { ListContent } from '@/components';
 
 import { QueryError } from './QueryView';
 import { useRefreshState } from './useRefreshState';
@@ -27,7 +27,6 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
 
   return (
     <ListContent
-      CellRendererComponent={ListCell}
       data={hasFailed ? [] : (query.data ?? [])}
       {...refreshState}
       onEndReached={loadNextPage}

@@ -10,7 +10,6 @@ import {
   EmptyState,
   FLOATING_BUTTON_SIZE,
   FloatingButton,
-  ListCell,
   ListContent,
   Screen,
   Text,
@@ -70,7 +69,6 @@ export function AnnotationsScreen({ route, navigation }: ScreenProps<'Annotation
       }
     >
       <ListContent
-        CellRendererComponent={ListCell}
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { ListCell } from '@/components';
+import { ListCell } from '@/components/ListCell';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 52 } } };
 
