@@ -38,11 +38,11 @@ export function isPending(records: StoredRecords, stored: StoredRecord): boolean
 export function listPendingRecords(records: StoredRecords): StoredRecord[] {
   const books: StoredRecord[] = [];
   const others: StoredRecord[] = [];
-  for (const stored of records.values()) {
+  records.forEach((stored) => {
     if (isPending(records, stored)) {
       (stored.type === 'book' ? books : others).push(stored);
     }
-  }
+  });
   return [...books, ...others];
 }
 

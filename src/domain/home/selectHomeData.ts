@@ -74,8 +74,7 @@ function summarizeFreeDay(items: MilestoneItem[]): DaySummary {
 }
 
 export function selectHomeData(data: HomeInput, today: CalendarDate): HomeData {
-  const reading: Book[] = [];
-  data.books.forEach((book) => book.status === 'reading' && reading.push(book));
+  const reading = [...data.books.values()].filter((book) => book.status === 'reading');
   // The plans of books finished before today hold nothing that Home shows.
   const plans = new Map(
     [...data.plans].filter(([bookId]) => {

@@ -52,20 +52,22 @@ export async function readDatabase(storage: KeyValueStorage): Promise<DatabaseCo
     );
   }
 
-  const records = new Map<string, StoredRecord>();
-  const unreadableKeys: string[] = [];
+  // Reading, parsing and indexing are separate passes, which is faster than interleaving them.
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(RECORD_KEY_PREFIX));
+  const texts: (string | null | undefined)[] = [];
   for (const batch of splitIntoBatches(keys)) {
     const values = await storage.getMany(batch);
-    for (const key of batch) {
-      const stored = parseJson<StoredRecord>(values[key]);
-      if (stored?.record && stored.dirtyFields && RECORD_TYPES.has(stored.type)) {
-        records.set(key, stored);
-      } else {
-        unreadableKeys.push(key);
-      }
-    }
+    texts.push(...batch.map((key) => values[key]));
   }
+  const records = new Map<string, StoredRecord>();
+  const unreadableKeys: string[] = [];
+  texts.map(parseJson<StoredRecord>).forEach((stored, index) => {
+    if (stored?.record && stored.dirtyFields && RECORD_TYPES.has(stored.type)) {
+      records.set(keys[index]!, stored);
+    } else {
+      unreadableKeys.push(keys[index]!);
+    }
+  });
   const clubDates = parseJson<ClubDate[]>(header[CLUB_DATES_KEY]) ?? [];
   return { metadata, clubDates, records, unreadableKeys };
 }

@@ -1,5 +1,15 @@
-import type { ClubDate, LibraryData, Profile, ProgressLog } from '@/domain/records';
+import type {
+  AlertOverride,
+  Annotation,
+  Book,
+  ClubDate,
+  LibraryData,
+  Plan,
+  Profile,
+  ProgressLog,
+} from '@/domain/records';
 
+import { RecordMap } from './RecordMap';
 import type { StoredRecord } from './storedRecord';
 
 type MapName = 'books' | 'plans' | 'logsByBookId' | 'annotations' | 'alertOverrides';
@@ -16,13 +26,11 @@ export function createLibraryData(
   records: Iterable<StoredRecord>,
   { profile, clubDates }: { profile: Profile; clubDates: ClubDate[] },
 ): LibraryData {
-  const logsByBookId = new Map<string, ProgressLog[]>();
-  const maps = {
-    books: new Map(),
-    plans: new Map(),
-    annotations: new Map(),
-    alertOverrides: new Map(),
-  };
+  const logsByBookId = new RecordMap<ProgressLog[]>();
+  const books = new RecordMap<Book>();
+  const plans = new RecordMap<Plan>();
+  const annotations = new RecordMap<Annotation>();
+  const alertOverrides = new RecordMap<AlertOverride>();
   for (const { type, record, deletedAt } of records) {
     if (deletedAt !== undefined) {
       continue;
@@ -34,13 +42,19 @@ export function createLibraryData(
       } else {
         logsByBookId.set(record.bookId, [record]);
       }
-    } else if (type === 'profile') {
-      profile = record;
+    } else if (type === 'book') {
+      books.set(record.id, record);
+    } else if (type === 'plan') {
+      plans.set(record.id, record);
+    } else if (type === 'annotation') {
+      annotations.set(record.id, record);
+    } else if (type === 'alertOverride') {
+      alertOverrides.set(record.id, record);
     } else {
-      maps[MAP_NAMES[type]].set(record.id, record);
+      profile = record;
     }
   }
-  return { ...maps, logsByBookId, profile, clubDates };
+  return { profile, books, plans, logsByBookId, annotations, alertOverrides, clubDates };
 }
 
 /**
@@ -52,8 +66,8 @@ export function updateLibraryData(
   written: Iterable<StoredRecord>,
   erased: Iterable<StoredRecord>,
 ): LibraryData {
-  const copies: Partial<Record<MapName, Map<string, unknown>>> = {};
-  const copyMap = (name: MapName) => (copies[name] ??= new Map<string, unknown>(data[name]));
+  const copies: Partial<Record<MapName, RecordMap<object>>> = {};
+  const copyMap = (name: MapName) => (copies[name] ??= RecordMap.copy<object>(data[name]));
   const logEditsByBookId = new Map<string, Map<string, ProgressLog>>();
   let { profile } = data;
 
@@ -71,8 +85,9 @@ export function updateLibraryData(
       profile = stored.record;
       return;
     }
-    const map: Map<string, unknown> =
-      stored.type === 'log' ? editLogs(stored.record.bookId) : copyMap(MAP_NAMES[stored.type]);
+    const map: Pick<RecordMap<object>, 'set' | 'delete'> = stored.type === 'log'
+      ? editLogs(stored.record.bookId)
+      : copyMap(MAP_NAMES[stored.type]);
     if (isPresent) {
       map.set(stored.record.id, stored.record);
     } else {
