@@ -57,6 +57,8 @@ test('acceptance check 8: a photo and a recording reach a second device', async 
   await phone.type('Text', QUOTE);
   await phone.press('Add photo');
   await phone.press('Take a photo');
+  // The photo moves the Record button when it appears.
+  await phone.page.getByRole('button', { name: 'Zoom in' }).waitFor();
   await phone.press('Record');
   await phone.waitForText(/^0:(0[2-9]|[1-5]\d)$/);
   await phone.press('Save');

@@ -10,7 +10,7 @@ async function openDemoClub(phone: Phone): Promise<void> {
 }
 
 async function pickBook(phone: Phone, title: string): Promise<void> {
-  await phone.page.getByRole('textbox').last().fill(title);
+  await phone.type('Title, author or ISBN', title);
   await phone.press(new RegExp(`^${title}`));
 }
 
