@@ -29,6 +29,12 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list rows would measure
+         zero, and the list would mount all of them and lose its scroll position. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
